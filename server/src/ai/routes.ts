@@ -1,0 +1,37 @@
+import type { OpenAPIHono } from '@hono/zod-openapi';
+import type { Context } from 'hono';
+import type { Dependencies } from '../dependencies.ts';
+import { limitBodySize } from '../middleware/limitBodySize.ts';
+import { createRateLimiter } from '../middleware/rateLimiter.ts';
+import { requireSession } from '../middleware/requireSession.ts';
+import { createRouter } from '../openApi.ts';
+import { generateOutput, type ModelRequest } from './generateOutput.ts';
+import { roomScanRoute } from './roomScan/contract.ts';
+import { buildRoomScanPrompt } from './roomScan/prompt.ts';
+
+const MAX_BODY_BYTES = 3 * 1024 * 1024;
+const DAY_SECONDS = 24 * 60 * 60;
+
+export function createAiRoutes(dependencies: Dependencies): OpenAPIHono {
+  const { config, database } = dependencies;
+  const dailyLimiter = createRateLimiter(database, {
+    name: 'ai-user',
+    maxRequestCount: config.AI_REQUESTS_PER_USER,
+    windowSeconds: DAY_SECONDS,
+  });
+
+  /** Counts after validation, so that an invalid request does not use the daily limit. */
+  async function callModel<Result>(context: Context, request: ModelRequest<Result>): Promise<Result> {
+    await dailyLimiter.countRequest(context.get('session').user.id);
+    return generateOutput(dependencies, request, context.req.raw.signal);
+  }
+
+  const router = createRouter();
+  router.use('/ai/*', requireSession(database), limitBodySize(MAX_BODY_BYTES));
+
+  router.openapi(roomScanRoute, async (context) => {
+    return context.json(await callModel(context, buildRoomScanPrompt(context.req.valid('json'))), 200);
+  });
+
+  return router;
+}

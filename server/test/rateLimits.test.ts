@@ -1,0 +1,94 @@
+import { describe, expect, it } from 'vitest';
+import { credentials, startTestServer } from './support/testServer.ts';
+
+const otherCredentials = { ...credentials, email: 'other@example.com' };
+
+function sendLogin(server, fields = {}) {
+  return server.sendRequest('POST', '/auth/login', { body: { ...credentials, ...fields } });
+}
+
+function sendForwardedSignUp(server, body, forwardedFor) {
+  return server.sendRequest('POST', '/auth/signup', { body, headers: { 'X-Forwarded-For': forwardedFor } });
+}
+
+describe('login limit', () => {
+  it('answers 429 with Retry-After past the limit for one e-mail address', async () => {
+    const server = await startTestServer({ environment: { LOGIN_ATTEMPTS_PER_EMAIL: '1' } });
+    await sendLogin(server);
+
+    const response = await sendLogin(server);
+
+    expect(response.status).toBe(429);
+    expect(Number(response.headers.get('Retry-After'))).toBeGreaterThan(0);
+  });
+
+  it('counts attempts on different e-mail addresses from one client address', async () => {
+    const server = await startTestServer({ environment: { LOGIN_ATTEMPTS_PER_ADDRESS: '1' } });
+    await sendLogin(server);
+
+    expect((await sendLogin(server, otherCredentials)).status).toBe(429);
+  });
+
+  it('resets the count for an e-mail address after a successful login', async () => {
+    const server = await startTestServer({ environment: { LOGIN_ATTEMPTS_PER_EMAIL: '1' } });
+    await server.signUp();
+    await sendLogin(server);
+
+    expect((await sendLogin(server)).status).toBe(200);
+  });
+});
+
+describe('sign-up limit', () => {
+  it('ignores X-Forwarded-For by default', async () => {
+    const server = await startTestServer({ environment: { SIGNUPS_PER_ADDRESS: '1' } });
+    await sendForwardedSignUp(server, credentials, '192.0.2.1');
+
+    expect((await sendForwardedSignUp(server, otherCredentials, '192.0.2.2')).status).toBe(429);
+  });
+
+  it('counts each forwarded address separately behind a trusted proxy', async () => {
+    const server = await startTestServer({
+      environment: { SIGNUPS_PER_ADDRESS: '1', TRUSTED_PROXY_COUNT: '1' },
+    });
+    await sendForwardedSignUp(server, credentials, '192.0.2.1');
+
+    expect((await sendForwardedSignUp(server, otherCredentials, '192.0.2.2')).status).toBe(201);
+  });
+
+  it('ignores entries that precede the trusted proxy’s', async () => {
+    const server = await startTestServer({
+      environment: { SIGNUPS_PER_ADDRESS: '1', TRUSTED_PROXY_COUNT: '1' },
+    });
+    await sendForwardedSignUp(server, credentials, '192.0.2.1');
+
+    expect((await sendForwardedSignUp(server, otherCredentials, '192.0.2.2, 192.0.2.1')).status).toBe(429);
+  });
+});
+
+describe('daily AI limit', () => {
+  const environment = { AI_REQUESTS_PER_USER: '1' };
+
+  it('rejects a request past the limit', async () => {
+    const server = await startTestServer({ environment });
+    const { token } = await server.signUp();
+    await server.scanRoom(token);
+
+    expect(await server.scanRoom(token)).toMatchObject({ status: 429, body: { code: 'rate_limited' } });
+  });
+
+  it('counts each user separately', async () => {
+    const server = await startTestServer({ environment });
+    await server.scanRoom((await server.signUp()).token);
+    const { token } = await server.signUp(otherCredentials);
+
+    expect((await server.scanRoom(token)).status).toBe(200);
+  });
+
+  it('does not count an invalid request', async () => {
+    const server = await startTestServer({ environment });
+    const { token } = await server.signUp();
+    await server.scanRoom(token, { imageBase64: 'not a photo' });
+
+    expect((await server.scanRoom(token)).status).toBe(200);
+  });
+});
