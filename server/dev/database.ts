@@ -1,14 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import { connectDatabase, migrateDatabase, type Database } from '../src/db/connection.ts';
-
-export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/roomglint';
-
-export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
-  const url = new URL(databaseUrl);
-  url.pathname = `/${databaseName}`;
-  return url.href;
-}
+import { replaceDatabaseName } from './databaseUrl.ts';
 
 async function createDatabaseIfMissing(databaseUrl: string, logger: Logger): Promise<void> {
   const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));

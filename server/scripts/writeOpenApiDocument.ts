@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { DEFAULT_DATABASE_URL } from '../dev/database.ts';
+import { DEFAULT_DATABASE_URL } from '../dev/databaseUrl.ts';
 import { createFakeModel } from '../dev/fakeModel/createFakeModel.ts';
 import { createApp } from '../src/app.ts';
 import { parseConfig } from '../src/config.ts';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { DEFAULT_DATABASE_URL, prepareDatabase, replaceDatabaseName } from '../../dev/database.ts';
+import { prepareDatabase } from '../../dev/database.ts';
+import { DEFAULT_DATABASE_URL, replaceDatabaseName } from '../../dev/databaseUrl.ts';
 import { connectDatabase, type Database } from '../../src/db/connection.ts';
 import * as schema from '../../src/db/schema.ts';
 import { createLogger } from '../../src/logger.ts';
