@@ -1,0 +1,7 @@
+/** Returns a copy of `items` with the item at `fromIndex` moved to `toIndex`. */
+export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
+  const result = [...items];
+  const movedItems = result.splice(fromIndex, 1);
+  result.splice(toIndex, 0, ...movedItems);
+  return result;
+}

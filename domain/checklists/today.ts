@@ -1,0 +1,30 @@
+import { addDaysToDate } from '@/domain/calendar/isoDate';
+import type { IsoDate, Timestamp } from '@/types/calendar';
+import type { ChecklistWithTasks, Task } from '@/types/checklist';
+import { getOpenTasks } from './progress';
+
+const INACTIVE_DAY_COUNT = 3;
+const MAX_VISIBLE_OPEN_TASK_COUNT = 5;
+
+/** An open checklist last active on or before the returned date is listed under "Earlier". */
+export function getEarlierCutoffDate(today: IsoDate): IsoDate {
+  return addDaysToDate(today, -INACTIVE_DAY_COUNT);
+}
+
+function getLastActivityTime({ createdAt, tasks }: ChecklistWithTasks): Timestamp {
+  return Math.max(createdAt, ...tasks.map((task) => task.doneAt ?? 0));
+}
+
+/** Returns the first open task of the checklist that the user most recently created or worked on. */
+export function findUpNextTask(checklists: ChecklistWithTasks[]): Task | undefined {
+  return [...checklists]
+    .sort((first, second) => getLastActivityTime(second) - getLastActivityTime(first))
+    .flatMap((checklist) => checklist.tasks)
+    .find((task) => !task.done);
+}
+
+/** Returns a checklist's rows on Today: its first open tasks, and those just toggled, for undoing. */
+export function getVisibleTasks(tasks: Task[], toggledTaskIds: ReadonlySet<string>): Task[] {
+  const firstOpenTasks = getOpenTasks(tasks).slice(0, MAX_VISIBLE_OPEN_TASK_COUNT);
+  return tasks.filter((task) => firstOpenTasks.includes(task) || toggledTaskIds.has(task.id));
+}

@@ -1,0 +1,63 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import type { SqlConnection } from '@/services/device/databaseFiles';
+import { migrateDatabase } from './migrate';
+import { runInTransaction } from './transaction';
+
+/** What repository functions query. They never open a transaction; their caller does. */
+export type Database = SqliteRemoteDatabase;
+
+type Operation<Value> = (database: Database) => Promise<Value>;
+
+/** Runs operations on one connection, one at a time and in order. Operations must not nest. */
+export interface DatabaseQueue {
+  /** Reads. The result reflects every transaction requested before it resolves. */
+  runQuery<Value>(operation: Operation<Value>): Promise<Value>;
+  runTransaction<Value>(operation: Operation<Value>): Promise<Value>;
+  /** Closes the connection after the queued operations. */
+  close(): Promise<void>;
+}
+
+function createDatabaseQueue(connection: SqlConnection): DatabaseQueue {
+  const database = drizzle(
+    async (sql, parameters) => ({ rows: await connection.execute(sql, parameters) }),
+    undefined,
+    {
+      casing: 'snake_case',
+    },
+  );
+  let queueTail: Promise<unknown> = Promise.resolve();
+  let requestedTransactionCount = 0;
+
+  function enqueue<Value>(job: () => Promise<Value>): Promise<Value> {
+    const result = queueTail.then(job);
+    queueTail = Promise.allSettled([result]);
+    return result;
+  }
+
+  async function runQuery<Value>(operation: Operation<Value>): Promise<Value> {
+    const initialTransactionCount = requestedTransactionCount;
+    const value = await enqueue(() => operation(database));
+    // A stale result would overwrite the optimistic update of a transaction that is still queued.
+    return requestedTransactionCount === initialTransactionCount ? value : runQuery(operation);
+  }
+
+  function runTransaction<Value>(operation: Operation<Value>): Promise<Value> {
+    requestedTransactionCount += 1;
+    return enqueue(() => runInTransaction(connection, () => operation(database)));
+  }
+
+  return { runQuery, runTransaction, close: () => enqueue(() => connection.close()) };
+}
+
+/** Migrates the database and takes ownership of `connection`, which is closed on failure. */
+export async function initializeDatabase(connection: SqlConnection): Promise<DatabaseQueue> {
+  try {
+    await migrateDatabase(connection);
+    // Enabled after migrating, because a migration that rebuilds a table must not cascade.
+    await connection.execute('PRAGMA foreign_keys = ON');
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  return createDatabaseQueue(connection);
+}

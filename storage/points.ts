@@ -1,0 +1,51 @@
+import { eq, sql } from 'drizzle-orm';
+import { POINTS_BY_KIND, type PointsKind } from '@/domain/points/points';
+import { getStreaks, type Streaks } from '@/domain/points/streak';
+import type { IsoDate, LogicalTime } from '@/types/calendar';
+import type { Database } from './database';
+import { requireRow } from './rows';
+import { pointsEvents } from './schema';
+
+export interface Score extends Streaks {
+  totalPoints: number;
+}
+
+/** Does nothing when `refId` already has an event of this kind. */
+export async function awardPoints(
+  database: Database,
+  event: { kind: PointsKind; refId: string; minutes?: number },
+  now: LogicalTime,
+): Promise<void> {
+  await database
+    .insert(pointsEvents)
+    .values({ ...event, points: POINTS_BY_KIND[event.kind], logicalDate: now.date, createdAt: now.timestamp })
+    .onConflictDoNothing();
+}
+
+/** Removes a task's event, or all of a checklist's bonuses. */
+export async function revokePoints(database: Database, refId: string): Promise<void> {
+  await database.delete(pointsEvents).where(eq(pointsEvents.refId, refId));
+}
+
+export async function getTotalPoints(database: Database): Promise<number> {
+  const rows = await database
+    .select({ total: sql<number>`coalesce(sum(${pointsEvents.points}), 0)` })
+    .from(pointsEvents);
+  return requireRow(rows, 'the points total').total;
+}
+
+async function listActiveDates(database: Database): Promise<IsoDate[]> {
+  const rows = await database
+    .selectDistinct({ date: pointsEvents.logicalDate })
+    .from(pointsEvents)
+    .where(eq(pointsEvents.kind, 'task'))
+    .orderBy(pointsEvents.logicalDate);
+  return rows.map((row) => row.date);
+}
+
+export async function getScore(database: Database, today: IsoDate): Promise<Score> {
+  return {
+    totalPoints: await getTotalPoints(database),
+    ...getStreaks(await listActiveDates(database), today),
+  };
+}

@@ -1,0 +1,4 @@
+export * from './checklists';
+export * from './members';
+export * from './points';
+export * from './rooms';

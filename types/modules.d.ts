@@ -1,0 +1,4 @@
+declare module '*.sql' {
+  const sqlText: string;
+  export default sqlText;
+}

@@ -1,0 +1,17 @@
+/** Every way in which a user action can fail. `describeFailure` has the text for each. */
+export type Failure =
+  | { kind: 'connection' }
+  | { kind: 'rateLimited'; retryAfterSeconds: number }
+  | { kind: 'invalidSession' }
+  /** The server refused the input, with a message for the user. */
+  | { kind: 'rejected'; code: string; message: string }
+  | { kind: 'invalidOutput' }
+  | { kind: 'noRoom' }
+  | { kind: 'cameraDenied' }
+  | { kind: 'photoUnreadable' }
+  | { kind: 'photoMissing' }
+  | { kind: 'storage' }
+  /** The user dismissed a picker or a prompt, or signed out. */
+  | { kind: 'cancelled' };
+
+export type Result<Value> = { ok: true; value: Value } | { ok: false; failure: Failure };

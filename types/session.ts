@@ -1,0 +1,9 @@
+export interface User {
+  id: string;
+  email: string | null;
+}
+
+export interface Session {
+  token: string;
+  user: User;
+}
