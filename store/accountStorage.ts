@@ -1,0 +1,45 @@
+import type { PhotoDirectory } from '@/services/device/photoStore';
+import type { Services } from '@/services/services';
+import { initializeDatabase, type DatabaseQueue } from '@/storage/database';
+
+/** The signed-in account's files. */
+export interface AccountStorage {
+  databaseQueue: DatabaseQueue;
+  photoDirectory: PhotoDirectory;
+  /** Aborts at sign-out. Work that outlives it must stop, or it would reach the next account. */
+  signal: AbortSignal;
+}
+
+export interface AccountStorageManager {
+  openAccountStorage(userId: string): Promise<void>;
+  closeAccountStorage(): Promise<void>;
+  /** Throws when no account is open. */
+  getAccountStorage(): AccountStorage;
+}
+
+/** Creates the only owner of the database connection. */
+export function createAccountStorageManager(services: Services): AccountStorageManager {
+  let current: { storage: AccountStorage; abortController: AbortController } | null = null;
+
+  async function closeAccountStorage(): Promise<void> {
+    const previous = current;
+    current = null;
+    previous?.abortController.abort();
+    await previous?.storage.databaseQueue.close();
+  }
+
+  async function openAccountStorage(userId: string): Promise<void> {
+    await closeAccountStorage();
+    const databaseQueue = await initializeDatabase(await services.databaseFiles.openDatabase(userId));
+    const photoDirectory = services.photoStore.getDirectory(userId);
+    const abortController = new AbortController();
+    current = { storage: { databaseQueue, photoDirectory, signal: abortController.signal }, abortController };
+  }
+
+  function getAccountStorage(): AccountStorage {
+    if (!current) throw new Error('getAccountStorage was called while no account is open');
+    return current.storage;
+  }
+
+  return { openAccountStorage, closeAccountStorage, getAccountStorage };
+}

@@ -1,0 +1,52 @@
+import * as queries from '@/storage/checklistQueries';
+import * as checklists from '@/storage/checklists';
+import { createQueryFn, pageIndexOptions } from '@/store/createQueryFn';
+import { databaseApi } from '@/store/databaseApi';
+import type { IsoDate } from '@/types/calendar';
+import type { ChecklistWithTasks } from '@/types/checklist';
+
+export const checklistApi = databaseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getChecklist: build.query<ChecklistWithTasks | null, string>({
+      queryFn: createQueryFn(queries.getChecklist),
+      providesTags: (_result, _error, id) => [{ type: 'Checklist', id }],
+    }),
+    getTodayChecklists: build.query<queries.TodayChecklists, IsoDate>({
+      queryFn: createQueryFn(queries.getTodayChecklists),
+      providesTags: ['ChecklistList'],
+    }),
+    listEarlierChecklists: build.infiniteQuery<ChecklistWithTasks[], IsoDate, number>({
+      infiniteQueryOptions: pageIndexOptions,
+      queryFn: createQueryFn((database, { queryArg, pageParam }) =>
+        queries.listEarlierChecklists(database, queryArg, pageParam),
+      ),
+      providesTags: ['ChecklistList'],
+    }),
+    createChecklist: build.mutation<string, checklists.NewChecklist>({
+      queryFn: createQueryFn(checklists.createChecklist),
+      invalidatesTags: ['ChecklistList'],
+    }),
+    startQuickReset: build.mutation<string, void>({
+      queryFn: createQueryFn((database, _argument, now) => checklists.startQuickReset(database, now)),
+      invalidatesTags: ['ChecklistList'],
+    }),
+    renameChecklist: build.mutation<void, checklists.ChecklistRename>({
+      queryFn: createQueryFn(checklists.renameChecklist),
+      invalidatesTags: ['Checklist', 'ChecklistList'],
+    }),
+    deleteChecklist: build.mutation<void, string>({
+      queryFn: createQueryFn(checklists.deleteChecklist),
+      invalidatesTags: ['Checklist', 'ChecklistList'],
+    }),
+  }),
+});
+
+export const {
+  useGetChecklistQuery,
+  useGetTodayChecklistsQuery,
+  useListEarlierChecklistsInfiniteQuery,
+  useCreateChecklistMutation,
+  useStartQuickResetMutation,
+  useRenameChecklistMutation,
+  useDeleteChecklistMutation,
+} = checklistApi;

@@ -1,0 +1,18 @@
+import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import type { Failure } from '@/types/result';
+
+/** The query cache over SQLite. Each feature injects its own endpoints. */
+export const databaseApi = createApi({
+  reducerPath: 'database',
+  baseQuery: fakeBaseQuery<Failure>(),
+  tagTypes: [
+    /** One checklist with its tasks, by id. */
+    'Checklist',
+    /** Any query that reads several checklists or their tasks. */
+    'ChecklistList',
+    'Room',
+    'Scan',
+    'Score',
+  ],
+  endpoints: () => ({}),
+});

@@ -1,0 +1,60 @@
+import { createFailure, createSuccess } from '@/domain/result';
+import type { PhotoRequest } from '@/domain/settings';
+import type { PhotoSource } from '@/services/device/photoPicker';
+import type { Services } from '@/services/services';
+import { updateSettings } from '@/store/settings';
+import type { AppThunk } from '@/store/types';
+import type { Result } from '@/types/result';
+
+const maxSidePixelsByPurpose: Record<PhotoRequest['purpose'], number> = { room: 1280 };
+
+export interface InterruptedCapture {
+  request: PhotoRequest;
+  photoUri?: string;
+}
+
+/** Re-encodes the picker's file and deletes it, because it may hold GPS metadata. */
+async function importPhoto(
+  services: Services,
+  pickedUri: string,
+  { purpose }: PhotoRequest,
+): Promise<string> {
+  try {
+    return await services.photoResizer.resizePhoto(pickedUri, maxSidePixelsByPurpose[purpose]);
+  } finally {
+    await services.photoStore.deleteTemporaryPhoto(pickedUri).catch(services.logError);
+  }
+}
+
+/** Opens the camera or the library, and returns the URI of a resized temporary JPEG. */
+export function capturePhoto(source: PhotoSource, request: PhotoRequest): AppThunk<Result<string>> {
+  return async (dispatch, getState, { services }) => {
+    if (getState().settings.activePhotoRequest) return createFailure({ kind: 'cancelled' });
+    await dispatch(updateSettings({ activePhotoRequest: request }));
+    try {
+      const picked = await services.photoPicker.pickPhoto(source);
+      return picked.ok ? createSuccess(await importPhoto(services, picked.value, request)) : picked;
+    } catch (error) {
+      services.logError(error);
+      return createFailure({ kind: 'photoUnreadable' });
+    } finally {
+      await dispatch(updateSettings({ activePhotoRequest: null }));
+    }
+  };
+}
+
+/** Returns the capture that was open when the app last stopped, with its photo when Android kept it. */
+export function recoverInterruptedCapture(): AppThunk<InterruptedCapture | null> {
+  return async (dispatch, getState, { services }) => {
+    const request = getState().settings.activePhotoRequest;
+    if (!request) return null;
+    await dispatch(updateSettings({ activePhotoRequest: null }));
+    try {
+      const pickedUri = await services.photoPicker.recoverPhoto();
+      return pickedUri ? { request, photoUri: await importPhoto(services, pickedUri, request) } : { request };
+    } catch (error) {
+      services.logError(error);
+      return { request };
+    }
+  };
+}
