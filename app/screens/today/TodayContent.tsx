@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ChecklistRow } from '@/components/checklists/ChecklistRow';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { findUpNextTask } from '@/domain/checklists/today';
+import { formatCount } from '@/domain/text';
+import type { TodayChecklists } from '@/storage/checklistQueries';
+import { NewChecklistButton } from './NewChecklistButton';
+import { OpenChecklistCard } from './OpenChecklistCard';
+import { StartPrompts } from './StartPrompts';
+import { UpNextCard } from './UpNextCard';
+import { useToggledTasks } from './useToggledTasks';
+
+export function TodayContent({ checklists, earlierCount }: TodayChecklists): ReactNode {
+  const navigation = useNavigation();
+  const { toggledTaskIds, toggleTask } = useToggledTasks();
+
+  const upNextTask = findUpNextTask(checklists);
+  const openChecklists = checklists.filter(
+    ({ completedAt, tasks }) => completedAt === null || tasks.some((task) => toggledTaskIds.has(task.id)),
+  );
+  const doneChecklists = checklists.filter((checklist) => !openChecklists.includes(checklist));
+  const hasTaskRows = openChecklists.some((checklist) => checklist.tasks.length > 0);
+
+  return (
+    <>
+      {hasTaskRows ? <UpNextCard task={upNextTask} /> : <StartPrompts />}
+
+      {openChecklists.length > 0 && <SectionHeading title="Open tasks" />}
+      {openChecklists.map((checklist) => (
+        <OpenChecklistCard
+          key={checklist.id}
+          checklist={checklist}
+          toggledTaskIds={toggledTaskIds}
+          onToggleTask={toggleTask}
+        />
+      ))}
+
+      {earlierCount > 0 && (
+        <ListCard>
+          <ListRow
+            title="Earlier"
+            caption={`${formatCount(earlierCount, 'checklist')} for when you have time`}
+            leading={<IconTile icon="archive-outline" />}
+            onPress={() => navigation.navigate('EarlierChecklists')}
+          />
+        </ListCard>
+      )}
+
+      {doneChecklists.length > 0 && (
+        <>
+          <SectionHeading title="Done today" />
+          <ListCard>
+            {doneChecklists.map((checklist) => (
+              <ChecklistRow key={checklist.id} checklist={checklist} />
+            ))}
+          </ListCard>
+        </>
+      )}
+
+      <NewChecklistButton />
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { useAppSelector } from '@/hooks/useStore';
+import { AiConsentSheet } from './AiConsentSheet';
+
+/** Renders the sheet for the prompt that a thunk is waiting on. */
+export function ActivePrompt(): ReactNode {
+  const activeKind = useAppSelector((state) => state.prompt.activeKind);
+  switch (activeKind) {
+    case 'aiConsent':
+      return <AiConsentSheet />;
+    case null:
+      return null;
+  }
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ListRow } from '@/components/ui/ListRow';
+import { describeRemainingTime } from '@/domain/checklists/progress';
+import { joinCaption } from '@/domain/text';
+import type { ChecklistWithTasks } from '@/types/checklist';
+import { ChecklistRing } from './ChecklistRing';
+import { ChecklistThumbnail } from './ChecklistThumbnail';
+
+interface ChecklistRowProps {
+  checklist: ChecklistWithTasks;
+  captionPrefix?: string;
+}
+
+/** Summarizes a checklist, and opens it. */
+export function ChecklistRow({ checklist, captionPrefix }: ChecklistRowProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={checklist.title}
+      caption={joinCaption(captionPrefix, describeRemainingTime(checklist.tasks))}
+      leading={<ChecklistThumbnail checklist={checklist} />}
+      trailing={checklist.tasks.length > 0 ? <ChecklistRing tasks={checklist.tasks} /> : undefined}
+      onPress={() => navigation.navigate('Checklist', { checklistId: checklist.id })}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+/** Artwork keeps these colors in both color schemes. */
+export const palette = {
+  white: '#FFFFFF',
+  blue: '#017EFA',
+  lightBlue: '#A9D4FF',
+  paleBlue: '#DCEBFF',
+  navy: '#1B2B65',
+  darkNavy: '#081A51',
+  gray: '#7C8AAD',
+  lightGray: '#C3CFE6',
+  paleGray: '#D5DCEA',
+  yellow: '#FFD15C',
+  orange: '#F0A23B',
+  coral: '#F08A6C',
+  green: '#1FB873',
+  lightGreen: '#30DA88',
+  purple: '#8D7BEA',
+  beige: '#E9CFA8',
+  brown: '#C9A573',
+};

@@ -1,0 +1,6 @@
+import { setTimeZone } from './time';
+
+afterEach(() => {
+  jest.useRealTimers();
+  setTimeZone('UTC');
+});
