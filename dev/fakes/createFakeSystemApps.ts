@@ -1,0 +1,8 @@
+import type { DevControls } from '@/dev/devControls';
+import type { SystemApps } from '@/services/device/systemApps';
+
+export function createFakeSystemApps({ systemCalls }: DevControls): SystemApps {
+  return {
+    openSettings: () => void systemCalls.push('Open Settings'),
+  };
+}

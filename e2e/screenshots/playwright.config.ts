@@ -1,0 +1,12 @@
+import { resolve } from 'node:path';
+import { defineConfig } from '@playwright/test';
+import baseConfig from '@/playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  testMatch: '*.screens.ts',
+  timeout: 600_000,
+  use: { ...baseConfig.use, contextOptions: { reducedMotion: 'reduce' } },
+  webServer: baseConfig.webServer.map((server) => ({ ...server, cwd: resolve(server.cwd ?? '.') })),
+});
