@@ -1,8 +1,15 @@
 import type { AxiosInstance } from 'axios';
 import type { z } from 'zod';
 import type { Result } from '@/types/result';
-import type { RoomScanRequest, RoomScanResult } from './generated/types.gen';
-import { zRoomScanResult } from './generated/zod.gen';
+import type {
+  ProductCheckRequest,
+  ProductCheckResult,
+  RecipeRequest,
+  RecipeResult,
+  RoomScanRequest,
+  RoomScanResult,
+} from './generated/types.gen';
+import { zProductCheckResult, zRecipeResult, zRoomScanResult } from './generated/zod.gen';
 import { buildRequestConfig, parseResponse, type RequestContext } from './httpClient';
 
 /** Longer than the server's default model timeout of 45 s. */
@@ -10,6 +17,8 @@ const AI_TIMEOUT_MS = 60_000;
 
 export interface AiApi {
   scanRoom(body: RoomScanRequest, context: RequestContext): Promise<Result<RoomScanResult>>;
+  checkProduct(body: ProductCheckRequest, context: RequestContext): Promise<Result<ProductCheckResult>>;
+  generateRecipe(body: RecipeRequest, context: RequestContext): Promise<Result<RecipeResult>>;
 }
 
 export function createAiApi(http: AxiosInstance): AiApi {
@@ -20,5 +29,9 @@ export function createAiApi(http: AxiosInstance): AiApi {
     };
   }
 
-  return { scanRoom: createMethod('/ai/room-scan', zRoomScanResult) };
+  return {
+    scanRoom: createMethod('/ai/room-scan', zRoomScanResult),
+    checkProduct: createMethod('/ai/product-check', zProductCheckResult),
+    generateRecipe: createMethod('/ai/recipe', zRecipeResult),
+  };
 }

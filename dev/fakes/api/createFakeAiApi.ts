@@ -1,5 +1,7 @@
 import type { DevControls } from '@/dev/devControls';
 import { createFailure, createSuccess } from '@/domain/result';
+import { buildProductCheckOutput } from '@/server/dev/fakeModel/productCheckOutput';
+import { buildRecipeOutput } from '@/server/dev/fakeModel/recipeOutput';
 import { buildRoomScanOutput } from '@/server/dev/fakeModel/roomScanOutput';
 import type { AiScenario } from '@/server/dev/fakeModel/scenarios';
 import type { AiApi } from '@/services/api/aiApi';
@@ -17,5 +19,9 @@ export function createFakeAiApi(controls: DevControls, isTokenValid: (token: str
     };
   }
 
-  return { scanRoom: createMethod(buildRoomScanOutput) };
+  return {
+    scanRoom: createMethod(buildRoomScanOutput),
+    checkProduct: createMethod(buildProductCheckOutput),
+    generateRecipe: createMethod(buildRecipeOutput),
+  };
 }

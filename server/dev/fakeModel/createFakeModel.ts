@@ -1,5 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import type { LanguageModelV3, LanguageModelV3CallOptions } from '@ai-sdk/provider';
+import { buildProductCheckOutput } from './productCheckOutput.ts';
+import { buildRecipeOutput } from './recipeOutput.ts';
 import { buildRoomScanOutput } from './roomScanOutput.ts';
 import type { AiScenario } from './scenarios.ts';
 
@@ -24,6 +26,10 @@ function buildOutput(call: LanguageModelV3CallOptions, scenario: AiScenario): un
   switch (outputName) {
     case 'room_scan':
       return buildRoomScanOutput(input, scenario);
+    case 'product_check':
+      return buildProductCheckOutput(input, scenario);
+    case 'recipe':
+      return buildRecipeOutput(input, scenario);
     default:
       throw new Error(`The fake model has no output named "${outputName}"`);
   }

@@ -6,6 +6,10 @@ import { createRateLimiter } from '../middleware/rateLimiter.ts';
 import { requireSession } from '../middleware/requireSession.ts';
 import { createRouter } from '../openApi.ts';
 import { generateOutput, type ModelRequest } from './generateOutput.ts';
+import { productCheckRoute } from './productCheck/contract.ts';
+import { buildProductCheckPrompt } from './productCheck/prompt.ts';
+import { recipeRoute } from './recipe/contract.ts';
+import { buildRecipePrompt } from './recipe/prompt.ts';
 import { roomScanRoute } from './roomScan/contract.ts';
 import { buildRoomScanPrompt } from './roomScan/prompt.ts';
 
@@ -31,6 +35,14 @@ export function createAiRoutes(dependencies: Dependencies): OpenAPIHono {
 
   router.openapi(roomScanRoute, async (context) => {
     return context.json(await callModel(context, buildRoomScanPrompt(context.req.valid('json'))), 200);
+  });
+
+  router.openapi(productCheckRoute, async (context) => {
+    return context.json(await callModel(context, buildProductCheckPrompt(context.req.valid('json'))), 200);
+  });
+
+  router.openapi(recipeRoute, async (context) => {
+    return context.json(await callModel(context, buildRecipePrompt(context.req.valid('json'))), 200);
   });
 
   return router;
