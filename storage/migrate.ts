@@ -1,9 +1,11 @@
 import type { SqlConnection } from '@/services/device/databaseFiles';
 import checklistsMigration from './migrations/0000_checklists.sql';
+import productChecksMigration from './migrations/0001_product_checks_and_recipes.sql';
+import afterPhotosMigration from './migrations/0002_after_photos.sql';
 import { runInTransaction } from './transaction';
 
 /** In order. Append each file that `npm run generate:migration` writes; never edit a released one. */
-export const migrations = [checklistsMigration];
+export const migrations = [checklistsMigration, productChecksMigration, afterPhotosMigration];
 
 /** Applies each missing migration in its own transaction. `PRAGMA user_version` counts the applied ones. */
 export async function migrateDatabase(connection: SqlConnection, scripts = migrations): Promise<void> {

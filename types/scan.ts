@@ -14,6 +14,8 @@ export interface RoomScan {
   timeBudgetMin: TimeBudget;
   /** A file name in the account's photo directory, whose absolute path changes when iOS updates the app. */
   photoUri: string;
+  /** The file name of the photo taken after cleaning, which is never uploaded. */
+  afterPhotoUri: string | null;
   status: 'pending' | 'done' | 'failed';
   errorText: string | null;
   /** True when the scan failed and sending the same photo again cannot succeed. */

@@ -2,3 +2,4 @@ export * from './checklists';
 export * from './members';
 export * from './points';
 export * from './rooms';
+export * from './safety';

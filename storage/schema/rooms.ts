@@ -17,6 +17,7 @@ export const roomScans = sqliteTable(
       .references(() => rooms.id, { onDelete: 'cascade' }),
     timeBudgetMin: integer().$type<TimeBudget>().notNull(),
     photoUri: text().notNull(),
+    afterPhotoUri: text(),
     status: text().$type<RoomScan['status']>().notNull(),
     errorText: text(),
     needsNewPhoto: integer({ mode: 'boolean' }).notNull().default(false),

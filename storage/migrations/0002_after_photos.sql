@@ -1,0 +1,1 @@
+ALTER TABLE `room_scans` ADD `after_photo_uri` text;
