@@ -28,6 +28,11 @@ export function describeFailure(failure: Failure): FailureDescription {
       return { title: failure.message };
     case 'invalidOutput':
       return { title: 'That didn’t work', message: 'We couldn’t use the AI’s answer this time.' };
+    case 'unsafeOutput':
+      return {
+        title: 'We couldn’t find a safe recipe',
+        message: 'None passed our checks, so we haven’t shown one.',
+      };
     case 'noRoom':
       return {
         title: "We couldn't see a room — try a wider photo",

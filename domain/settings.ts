@@ -2,12 +2,17 @@ import { z } from 'zod';
 import { TIME_BUDGETS } from './scans/timeBudget';
 
 /** What a photo is being taken for. */
-const photoRequestSchema = z.discriminatedUnion('purpose', [z.object({ purpose: z.literal('room') })]);
+const photoRequestSchema = z.discriminatedUnion('purpose', [
+  z.object({ purpose: z.enum(['room', 'label']) }),
+]);
 
 /** Every field has a default, so that settings stored by an earlier release still parse. */
 export const settingsSchema = z.object({
   remindersOn: z.boolean().default(true),
   dayStartHour: z.int().min(0).max(23).default(4),
+  occupants: z.array(z.enum(['cat', 'dog', 'bird', 'fish', 'youngChild'])).default([]),
+  /** Overrides the device's region for poison help. */
+  poisonHelpRegion: z.string().nullable().default(null),
   lastRoomName: z.string().default(''),
   lastTimeBudgetMin: z.literal(TIME_BUDGETS).default(10),
   hasAiConsent: z.boolean().default(false),

@@ -10,7 +10,13 @@ export const databaseApi = createApi({
     'Checklist',
     /** Any query that reads several checklists or their tasks. */
     'ChecklistList',
+    'Member',
+    'Pause',
+    'Plan',
+    'ProductCheck',
+    'Recipe',
     'Room',
+    'Routine',
     'Scan',
     'Score',
   ],

@@ -2,8 +2,9 @@ import { createDevControls } from '@/dev/devControls';
 import { addCameraControl } from '@/dev/fakes/addCameraControl';
 import { addDatabaseControl } from '@/dev/fakes/addDatabaseControl';
 import { createFakeApiClient } from '@/dev/fakes/api/createFakeApiClient';
+import { createFakeAdapters } from '@/dev/fakes/createFakeAdapters';
+import { createFakeBackupFiles } from '@/dev/fakes/createFakeBackupFiles';
 import { createFakePhotoStore } from '@/dev/fakes/createFakePhotoStore';
-import { createFakeSystemApps } from '@/dev/fakes/createFakeSystemApps';
 import { createSuccess } from '@/domain/result';
 import type { Settings } from '@/domain/settings';
 import type { Services } from '@/services/services';
@@ -32,16 +33,19 @@ export function createTestServices() {
     recoverPhoto: async () => null,
   };
   const services = {
+    ...createFakeAdapters(controls),
     apiClient: createFakeApiClient(controls),
+    backupFiles: createFakeBackupFiles(),
     connectivity: { addOfflineListener: () => () => undefined },
     databaseFiles: addDatabaseControl(createTestDatabaseFiles(), controls),
     haptics: { playLightImpact: jest.fn() },
     keyValueStore: createMemoryKeyValueStore(),
+    locale: { getRegionCode: () => 'GB', getFirstWeekday: () => 1, is24HourClock: () => true },
     photoPicker: addCameraControl(photoPicker, controls),
     photoResizer: { resizePhoto: jest.fn(async () => 'file:///cache/resized.jpg') },
     photoStore: createFakePhotoStore({ readAsBase64: async (uri) => btoa(uri) }),
     splashScreen: { hide: jest.fn() },
-    systemApps: createFakeSystemApps(controls),
+    wakeLock: { acquireWakeLock: jest.fn(() => jest.fn()) },
     logError: jest.fn(),
   } satisfies Services;
   return { ...services, controls };

@@ -6,6 +6,8 @@ export type Failure =
   /** The server refused the input, with a message for the user. */
   | { kind: 'rejected'; code: string; message: string }
   | { kind: 'invalidOutput' }
+  /** A generated recipe broke a safety rule or used an avoided ingredient. */
+  | { kind: 'unsafeOutput' }
   | { kind: 'noRoom' }
   | { kind: 'cameraDenied' }
   | { kind: 'photoUnreadable' }

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useShowToast } from '@/context/ToastContext';
 import { useClockUpdates } from './useClockUpdates';
 import { usePhotoRecovery } from './usePhotoRecovery';
+import { useReminders } from './useReminders';
 import { useScanResultToast } from './useScanResultToast';
 import { useStorageFailureToast } from './useStorageFailureToast';
 
@@ -13,6 +14,7 @@ export function SessionEffects(): null {
 
   useClockUpdates();
   usePhotoRecovery();
+  useReminders();
   useScanResultToast();
   useStorageFailureToast();
   return null;

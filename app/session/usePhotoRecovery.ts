@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useAppDispatch } from '@/hooks/useStore';
 import { recoverInterruptedCapture } from '@/store/photos/capturePhoto';
 
-/** Returns to the form that opened the camera, after Android destroyed the app's activity behind it. */
+/** Returns to the screen that opened the camera, after Android destroyed the app's activity behind it. */
 export function usePhotoRecovery(): void {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -11,8 +11,9 @@ export function usePhotoRecovery(): void {
   useEffect(() => {
     void dispatch(recoverInterruptedCapture()).then((capture) => {
       if (!capture) return;
-      const params = { segment: 'room', recoveredPhotoUri: capture.photoUri } as const;
-      navigation.navigate('Tabs', { screen: 'Scan', params });
+      const { request, photoUri } = capture;
+      const segment = request.purpose === 'label' ? 'product' : 'room';
+      navigation.navigate('Tabs', { screen: 'Scan', params: { segment, recoveredPhotoUri: photoUri } });
     });
   }, [dispatch, navigation]);
 }

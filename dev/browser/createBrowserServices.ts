@@ -1,6 +1,7 @@
 import { createDevServices, type DevServices } from '@/dev/createDevServices';
-import { createFakeSystemApps } from '@/dev/fakes/createFakeSystemApps';
+import { createFakeAdapters } from '@/dev/fakes/createFakeAdapters';
 import { DEV_API_PORT } from '@/dev/ports';
+import { browserBackupFiles } from './browserBackupFiles';
 import { createBrowserPhotoStore } from './createBrowserPhotoStore';
 
 /**
@@ -13,8 +14,10 @@ export async function createBrowserServices(): Promise<DevServices> {
   const controls = Object.assign(services.controls, initialControls);
   return {
     ...services,
+    ...createFakeAdapters(controls),
+    backupFiles: browserBackupFiles,
     haptics: { playLightImpact: () => undefined },
     photoStore: await createBrowserPhotoStore(),
-    systemApps: createFakeSystemApps(controls),
+    wakeLock: { acquireWakeLock: () => () => undefined },
   };
 }

@@ -4,5 +4,6 @@ import type { SystemApps } from '@/services/device/systemApps';
 export function createFakeSystemApps({ systemCalls }: DevControls): SystemApps {
   return {
     openSettings: () => void systemCalls.push('Open Settings'),
+    openDialer: (phoneNumber) => void systemCalls.push(`Dial ${phoneNumber}`),
   };
 }

@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { DevServices } from '@/dev/createDevServices';
-import { DATABASE_MODES, PERMISSION_MODES } from '@/dev/devControls';
+import { DATABASE_MODES, PERMISSION_MODES, SAMPLE_LABELS } from '@/dev/devControls';
 import { AI_SCENARIOS } from '@/server/dev/fakeModel/scenarios';
 import { testLogin } from '@/server/dev/testLogin';
 import { createStylesHook } from '@/theme/createStylesHook';
@@ -43,7 +43,16 @@ export function DevMenu({ services, onClose }: DevMenuProps): ReactNode {
       />
       <ControlChoice title="AI scenario" controls={controls} name="aiScenario" options={AI_SCENARIOS} />
       <ControlChoice title="Camera" controls={controls} name="camera" options={PERMISSION_MODES} />
+      <ControlChoice
+        title="Notifications"
+        controls={controls}
+        name="notifications"
+        options={PERMISSION_MODES}
+      />
+      <ControlChoice title="Label text" controls={controls} name="label" options={SAMPLE_LABELS} />
       <ControlChoice title="Database" controls={controls} name="database" options={DATABASE_MODES} />
+      <RecordedList title="Reminders" entries={controls.scheduledReminders} />
+      <RecordedList title="Shared text" entries={controls.sharedTexts} />
       <RecordedList title="System calls" entries={controls.systemCalls} />
     </ScrollView>
   );

@@ -6,7 +6,8 @@ import { updateSettings } from '@/store/settings';
 import type { AppThunk } from '@/store/types';
 import type { Result } from '@/types/result';
 
-const maxSidePixelsByPurpose: Record<PhotoRequest['purpose'], number> = { room: 1280 };
+/** A label is read on the phone, where small print needs more pixels. */
+const maxSidePixelsByPurpose: Record<PhotoRequest['purpose'], number> = { room: 1280, label: 2560 };
 
 export interface InterruptedCapture {
   request: PhotoRequest;

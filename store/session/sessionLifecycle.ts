@@ -1,5 +1,6 @@
 import { setClock } from '@/store/clock';
 import { databaseApi } from '@/store/databaseApi';
+import { cancelReminders } from '@/store/reminders/cancelReminders';
 import { loadSettings } from '@/store/settings';
 import type { AppThunk } from '@/store/types';
 import type { Session } from '@/types/session';
@@ -51,7 +52,7 @@ export function signOut(): AppThunk {
     if (!session) return;
     await deleteStoredSession(services.keyValueStore).catch(services.logError);
     dispatch(clearSession());
-    await dispatch(closeAccount());
+    await Promise.all([dispatch(closeAccount()), dispatch(cancelReminders())]);
     void services.apiClient.logOut({ token: session.token });
   };
 }

@@ -10,7 +10,9 @@ import { formatCount } from '@/domain/text';
 import type { TodayChecklists } from '@/storage/checklistQueries';
 import { NewChecklistButton } from './NewChecklistButton';
 import { OpenChecklistCard } from './OpenChecklistCard';
+import { PauseBanner } from './PauseBanner';
 import { StartPrompts } from './StartPrompts';
+import { TodayPlan } from './TodayPlan';
 import { UpNextCard } from './UpNextCard';
 import { useToggledTasks } from './useToggledTasks';
 
@@ -27,7 +29,10 @@ export function TodayContent({ checklists, earlierCount }: TodayChecklists): Rea
 
   return (
     <>
-      {hasTaskRows ? <UpNextCard task={upNextTask} /> : <StartPrompts />}
+      <PauseBanner />
+      {hasTaskRows && <UpNextCard task={upNextTask} />}
+      <TodayPlan />
+      {!hasTaskRows && <StartPrompts />}
 
       {openChecklists.length > 0 && <SectionHeading title="Open tasks" />}
       {openChecklists.map((checklist) => (

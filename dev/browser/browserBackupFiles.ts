@@ -1,0 +1,3 @@
+import type { BackupFiles } from '@/services/device/backupFiles';
+
+export const browserBackupFiles: BackupFiles = {};

@@ -1,0 +1,5 @@
+import type { BackupFiles } from '@/services/device/backupFiles';
+
+export function createFakeBackupFiles(): BackupFiles {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PlatformAuth } from '@/services/device/platformAuth';
+
+export function createFakePlatformAuth(): PlatformAuth {
+  return {};
+}

@@ -1,0 +1,5 @@
+export interface BackupFiles {
+  placeholder?: never;
+}
+
+export const backupFiles: BackupFiles = {};

@@ -1,0 +1,7 @@
+export interface Notifier {
+  placeholder?: never;
+}
+
+export function createNotifier(): Notifier {
+  return {};
+}

@@ -1,0 +1,7 @@
+export interface PlatformAuth {
+  placeholder?: never;
+}
+
+export function createPlatformAuth(): PlatformAuth {
+  return {};
+}

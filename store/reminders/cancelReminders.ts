@@ -1,0 +1,5 @@
+import type { AppThunk } from '@/store/types';
+
+export function cancelReminders(): AppThunk {
+  return async () => undefined;
+}
