@@ -2,10 +2,18 @@ import type { SqlConnection } from '@/services/device/databaseFiles';
 import checklistsMigration from './migrations/0000_checklists.sql';
 import productChecksMigration from './migrations/0001_product_checks_and_recipes.sql';
 import afterPhotosMigration from './migrations/0002_after_photos.sql';
+import routinesMigration from './migrations/0003_routines_and_plan.sql';
+import pausesMigration from './migrations/0004_pauses.sql';
 import { runInTransaction } from './transaction';
 
 /** In order. Append each file that `npm run generate:migration` writes; never edit a released one. */
-export const migrations = [checklistsMigration, productChecksMigration, afterPhotosMigration];
+export const migrations = [
+  checklistsMigration,
+  productChecksMigration,
+  afterPhotosMigration,
+  routinesMigration,
+  pausesMigration,
+];
 
 /** Applies each missing migration in its own transaction. `PRAGMA user_version` counts the applied ones. */
 export async function migrateDatabase(connection: SqlConnection, scripts = migrations): Promise<void> {
