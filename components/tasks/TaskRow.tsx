@@ -1,5 +1,6 @@
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AssigneeAvatar } from '@/components/members/AssigneeAvatar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { joinCaption } from '@/domain/text';
@@ -57,6 +58,7 @@ export const TaskRow = memo(function TaskRow({ task, onToggle, onEdit }: TaskRow
           {description}
         </Touchable>
       )}
+      <AssigneeAvatar memberId={task.memberId} />
       {wasToggled && task.done && <EarnedPointsBadge />}
     </View>
   );

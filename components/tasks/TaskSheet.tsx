@@ -7,6 +7,7 @@ import { getTaskContent } from '@/domain/checklists/taskContent';
 import { createLineSchema, createParagraphSchema } from '@/domain/formSchemas';
 import { MAX_LENGTH } from '@/domain/limits';
 import type { TaskContent } from '@/types/checklist';
+import { AssigneeField } from './AssigneeField';
 import { MinutesField } from './MinutesField';
 
 const emptyTask: TaskContent = { title: '', detail: '', estMinutes: 5, memberId: null };
@@ -48,6 +49,10 @@ export function TaskSheet({ task, onSubmit, onDelete, onClose }: TaskSheetProps)
           <MinutesField
             value={values.estMinutes}
             onChange={(minutes) => void setFieldValue('estMinutes', minutes)}
+          />
+          <AssigneeField
+            value={values.memberId}
+            onChange={(memberId) => void setFieldValue('memberId', memberId)}
           />
           {onDelete && (
             <Button

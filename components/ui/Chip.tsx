@@ -11,6 +11,8 @@ interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   icon?: IconName;
+  avatar?: ReactNode;
+  trailingIcon?: IconName;
   accessibilityLabel?: string;
 }
 
@@ -20,6 +22,8 @@ export function Chip({
   role,
   isSelected,
   icon,
+  avatar,
+  trailingIcon,
   accessibilityLabel = label,
 }: ChipProps): ReactNode {
   const styles = useStyles();
@@ -30,12 +34,14 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, !!avatar && styles.withAvatar]}
     >
+      {avatar}
       {icon && <Icon name={icon} color={color} size={18} />}
       <Text variant="label" color={color}>
         {label}
       </Text>
+      {trailingIcon && <Icon name={trailingIcon} color={isSelected ? color : 'textMuted'} size={16} />}
     </Touchable>
   );
 }
@@ -55,5 +61,6 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  withAvatar: { paddingLeft: 7 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));
