@@ -4,6 +4,7 @@ import { TIME_BUDGETS } from './scans/timeBudget';
 /** What a photo is being taken for. */
 const photoRequestSchema = z.discriminatedUnion('purpose', [
   z.object({ purpose: z.enum(['room', 'label']) }),
+  z.object({ purpose: z.literal('after'), scanId: z.string(), checklistId: z.string() }),
 ]);
 
 /** Every field has a default, so that settings stored by an earlier release still parse. */

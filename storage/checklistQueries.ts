@@ -94,3 +94,11 @@ export function listEarlierChecklists(
 ): Promise<ChecklistWithTasks[]> {
   return listChecklists(database, buildEarlierCondition(today), pageIndex);
 }
+
+export function listRoomChecklists(
+  database: Database,
+  roomId: string,
+  pageIndex: number,
+): Promise<ChecklistWithTasks[]> {
+  return listChecklists(database, eq(checklists.roomId, roomId), pageIndex);
+}

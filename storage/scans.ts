@@ -75,9 +75,3 @@ export async function markScanFailed(database: Database, { scanId, ...fields }: 
     .set({ ...fields, status: 'failed' })
     .where(eq(roomScans.id, scanId));
 }
-
-/** Keeps the scan's checklist. Returns the photo file names, which the caller deletes after the commit. */
-export async function deleteScan(database: Database, scanId: string): Promise<string[]> {
-  const deletedScans = await database.delete(roomScans).where(eq(roomScans.id, scanId)).returning();
-  return deletedScans.map((scan) => scan.photoUri);
-}

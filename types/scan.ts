@@ -1,4 +1,4 @@
-import type { Timestamp } from './calendar';
+import type { IsoDate, Timestamp } from './calendar';
 
 export type TimeBudget = 10 | 20 | 30 | 60 | 120;
 
@@ -6,6 +6,13 @@ export interface Room {
   id: string;
   name: string;
   createdAt: Timestamp;
+}
+
+export interface RoomSummary extends Room {
+  /** The file name of the latest photo. */
+  photoUri: string | null;
+  /** The latest logical date on which a task of the room was done. */
+  lastCleanedDate: IsoDate | null;
 }
 
 export interface RoomScan {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAppDispatch } from '@/hooks/useStore';
 import { recoverInterruptedCapture } from '@/store/photos/capturePhoto';
+import { saveAfterPhoto } from '@/store/scans/scanRecords';
 
 /** Returns to the screen that opened the camera, after Android destroyed the app's activity behind it. */
 export function usePhotoRecovery(): void {
@@ -12,8 +13,13 @@ export function usePhotoRecovery(): void {
     void dispatch(recoverInterruptedCapture()).then((capture) => {
       if (!capture) return;
       const { request, photoUri } = capture;
-      const segment = request.purpose === 'label' ? 'product' : 'room';
-      navigation.navigate('Tabs', { screen: 'Scan', params: { segment, recoveredPhotoUri: photoUri } });
+      if (request.purpose === 'after') {
+        if (photoUri) void dispatch(saveAfterPhoto(request.scanId, photoUri));
+        navigation.navigate('Summary', { checklistId: request.checklistId });
+      } else {
+        const segment = request.purpose === 'label' ? 'product' : 'room';
+        navigation.navigate('Tabs', { screen: 'Scan', params: { segment, recoveredPhotoUri: photoUri } });
+      }
     });
   }, [dispatch, navigation]);
 }

@@ -8,6 +8,11 @@ export function getOpenTasks(tasks: Task[]): Task[] {
   return tasks.filter((task) => !task.done);
 }
 
+/** False for a checklist with no tasks. */
+export function areAllTasksDone(tasks: Task[]): boolean {
+  return tasks.length > 0 && tasks.every((task) => task.done);
+}
+
 /** Returns a caption such as "6 of 10 min left". */
 export function describeRemainingTime(tasks: Task[]): string {
   const openTasks = getOpenTasks(tasks);

@@ -7,7 +7,11 @@ import type { AppThunk } from '@/store/types';
 import type { Result } from '@/types/result';
 
 /** A label is read on the phone, where small print needs more pixels. */
-const maxSidePixelsByPurpose: Record<PhotoRequest['purpose'], number> = { room: 1280, label: 2560 };
+const maxSidePixelsByPurpose: Record<PhotoRequest['purpose'], number> = {
+  room: 1280,
+  after: 1280,
+  label: 2560,
+};
 
 export interface InterruptedCapture {
   request: PhotoRequest;

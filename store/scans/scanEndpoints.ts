@@ -1,15 +1,11 @@
-import { listRooms } from '@/storage/rooms';
+import { deleteScan, setAfterPhoto, type AfterPhoto } from '@/storage/scanPhotos';
 import * as scans from '@/storage/scans';
 import { createQueryFn } from '@/store/createQueryFn';
 import { databaseApi } from '@/store/databaseApi';
-import type { Room, ScanWithRoom } from '@/types/scan';
+import type { ScanWithRoom } from '@/types/scan';
 
 export const scanApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
-    listRooms: build.query<Room[], void>({
-      queryFn: createQueryFn(listRooms),
-      providesTags: ['Room'],
-    }),
     getScan: build.query<ScanWithRoom | null, string>({
       queryFn: createQueryFn(scans.getScan),
       providesTags: ['Scan', 'Room'],
@@ -30,11 +26,15 @@ export const scanApi = databaseApi.injectEndpoints({
       queryFn: createQueryFn(scans.markScanFailed),
       invalidatesTags: ['Scan'],
     }),
+    setAfterPhoto: build.mutation<string[], AfterPhoto>({
+      queryFn: createQueryFn(setAfterPhoto),
+      invalidatesTags: ['Scan'],
+    }),
     deleteScanRecord: build.mutation<string[], string>({
-      queryFn: createQueryFn(scans.deleteScan),
+      queryFn: createQueryFn(deleteScan),
       invalidatesTags: ['Scan', 'Checklist', 'ChecklistList'],
     }),
   }),
 });
 
-export const { useListRoomsQuery, useGetScanQuery, useListUnfinishedScansQuery } = scanApi;
+export const { useGetScanQuery, useListUnfinishedScansQuery } = scanApi;

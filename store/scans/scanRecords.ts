@@ -25,3 +25,14 @@ export function deleteScan(scanId: string): AppThunk {
     await dispatch(deletePhotos(fileNames));
   };
 }
+
+/** Stores the temporary photo as the scan's "after" photo, and deletes the one that it replaces. */
+export function saveAfterPhoto(scanId: string, temporaryUri: string): AppThunk<Result<void>> {
+  return (dispatch) =>
+    dispatch(
+      savePhotoWithRecord(temporaryUri, async (afterPhotoUri) => {
+        const update = dispatch(scanApi.endpoints.setAfterPhoto.initiate({ scanId, afterPhotoUri }));
+        await dispatch(deletePhotos(await update.unwrap()));
+      }),
+    );
+}

@@ -101,7 +101,7 @@ describe('the checklist menu', () => {
   it('renames the checklist', async () => {
     await openChecklist();
 
-    await pressButton('Checklist options');
+    await pressButton('More options');
     await pressButton('Rename');
     await fillField('Checklist name', 'Porch');
     await pressButton('Save name');
@@ -112,7 +112,7 @@ describe('the checklist menu', () => {
   it('deletes the checklist after confirmation', async () => {
     await openChecklist();
 
-    await pressButton('Checklist options');
+    await pressButton('More options');
     await pressButton('Delete checklist');
     await pressButton('Delete checklist');
 

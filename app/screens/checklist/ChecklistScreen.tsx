@@ -3,6 +3,7 @@ import { ChecklistLoader } from '@/components/checklists/ChecklistLoader';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { StackHeader } from '@/components/ui/StackHeader';
 import type { StackScreenProps } from '@/types/navigation';
+import { ChecklistActionBar } from './ChecklistActionBar';
 import { ChecklistMenu } from './ChecklistMenu';
 import { TaskList } from './TaskList';
 
@@ -13,6 +14,7 @@ export function ChecklistScreen({ route }: StackScreenProps<'Checklist'>): React
         <ScreenFrame
           variant="hero"
           header={<StackHeader isOnNavy actions={<ChecklistMenu checklist={checklist} />} />}
+          footer={<ChecklistActionBar checklist={checklist} />}
         >
           <TaskList checklist={checklist} />
         </ScreenFrame>

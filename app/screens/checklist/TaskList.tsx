@@ -1,7 +1,9 @@
 import { useCallback, useState, type ReactNode } from 'react';
+import { SaveAsRoutineButton } from '@/components/checklists/SaveAsRoutineButton';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { AddRow } from '@/components/ui/AddRow';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ReorderableList } from '@/components/ui/ReorderableList';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useToggleTask } from '@/hooks/useToggleTask';
@@ -11,6 +13,7 @@ import { isSaved } from '@/store/isSaved';
 import type { ChecklistWithTasks, Task } from '@/types/checklist';
 import { ChecklistHero } from './ChecklistHero';
 import { EditTaskSheet } from './EditTaskSheet';
+import { ShareAssignedButton } from './ShareAssignedButton';
 
 export function TaskList({ checklist }: { checklist: ChecklistWithTasks }): ReactNode {
   const dispatch = useAppDispatch();
@@ -36,6 +39,14 @@ export function TaskList({ checklist }: { checklist: ChecklistWithTasks }): Reac
         onMove={handleMove}
         header={<ChecklistHero checklist={checklist} />}
         lastRow={<AddRow label="Add a task" onPress={() => setIsAdding(true)} />}
+        footer={
+          checklist.tasks.length > 0 && (
+            <ButtonRow>
+              <ShareAssignedButton checklist={checklist} />
+              <SaveAsRoutineButton checklist={checklist} variant="secondary" isCompact />
+            </ButtonRow>
+          )
+        }
       />
       {isAdding && (
         <TaskSheet

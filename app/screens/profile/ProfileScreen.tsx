@@ -7,10 +7,13 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useAppDispatch } from '@/hooks/useStore';
 import { signOut } from '@/store/session/sessionLifecycle';
+import { ActivityCalendar } from './ActivityCalendar';
 import { HouseholdRow } from './HouseholdRow';
+import { MemberChips } from './MemberChips';
 import { PauseRow } from './PauseRow';
 import { ProfileHero } from './ProfileHero';
 import { RemindersRow } from './RemindersRow';
+import { WeekChart } from './WeekChart';
 
 export function ProfileScreen(): ReactNode {
   const navigation = useNavigation();
@@ -18,7 +21,11 @@ export function ProfileScreen(): ReactNode {
 
   return (
     <Screen hero={<ProfileHero />}>
+      <WeekChart />
+      <ActivityCalendar />
+
       <SectionHeading title="Household" />
+      <MemberChips />
       <ListCard>
         <HouseholdRow />
         <ListRow

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { roomNameSchema } from '@/domain/formSchemas';
 import { getRoomChoices } from '@/domain/scans/roomChoices';
 import { isSameName } from '@/domain/text';
-import { useListRoomsQuery } from '@/store/scans/scanEndpoints';
+import { useListRoomsQuery } from '@/store/rooms/roomEndpoints';
 
 interface RoomFieldProps {
   value: string;

@@ -5,7 +5,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { formatDate } from '@/domain/calendar/isoDate';
 import { useToday } from '@/hooks/useToday';
 import { useListEarlierChecklistsInfiniteQuery } from '@/store/checklists/checklistEndpoints';
 import type { StackScreenProps } from '@/types/navigation';
@@ -26,12 +25,7 @@ export function EarlierChecklistsScreen({ navigation }: StackScreenProps<'Earlie
     <ScreenFrame header={<StackHeader title="Earlier" />}>
       <CardList
         sections={[{ data: query.data?.pages.flat() ?? [] }]}
-        renderRow={(checklist) => (
-          <ChecklistRow
-            checklist={checklist}
-            captionPrefix={formatDate(checklist.lastActiveDate, 'd MMM yyyy')}
-          />
-        )}
+        renderRow={(checklist) => <ChecklistRow checklist={checklist} showsDate />}
         emptyState={query.data ? emptyState : <QueryPlaceholder query={query} />}
         onEndReached={query.hasNextPage ? () => void query.fetchNextPage() : undefined}
       />

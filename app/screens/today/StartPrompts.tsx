@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useStartQuickResetMutation } from '@/store/checklists/checklistEndpoints';
 import { spacing } from '@/theme/layout';
+import { RoomSuggestion } from './RoomSuggestion';
 
 export function StartPrompts(): ReactNode {
   const navigation = useNavigation();
@@ -47,6 +48,7 @@ export function StartPrompts(): ReactNode {
           leading={<IconTile icon="repeat" tone="accent" />}
           onPress={() => navigation.navigate('Tabs', { screen: 'Plan', params: { segment: 'routines' } })}
         />
+        <RoomSuggestion />
       </View>
     </Card>
   );

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ChecklistRow } from '@/components/checklists/ChecklistRow';
+import { CompletionCard } from '@/components/checklists/CompletionCard';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { areAllTasksDone } from '@/domain/checklists/progress';
 import { findUpNextTask } from '@/domain/checklists/today';
 import { formatCount } from '@/domain/text';
 import type { TodayChecklists } from '@/storage/checklistQueries';
@@ -18,21 +20,28 @@ import { useToggledTasks } from './useToggledTasks';
 
 export function TodayContent({ checklists, earlierCount }: TodayChecklists): ReactNode {
   const navigation = useNavigation();
-  const { toggledTaskIds, toggleTask } = useToggledTasks();
+  const { toggledTaskIds, lastToggledChecklistId, toggleTask } = useToggledTasks();
 
   const upNextTask = findUpNextTask(checklists);
   const openChecklists = checklists.filter(
     ({ completedAt, tasks }) => completedAt === null || tasks.some((task) => toggledTaskIds.has(task.id)),
   );
   const doneChecklists = checklists.filter((checklist) => !openChecklists.includes(checklist));
-  const hasTaskRows = openChecklists.some((checklist) => checklist.tasks.length > 0);
+  const justCompleted = checklists.find(
+    ({ id, tasks }) => id === lastToggledChecklistId && areAllTasksDone(tasks),
+  );
 
   return (
     <>
       <PauseBanner />
-      {hasTaskRows && <UpNextCard task={upNextTask} />}
+      {/* One card replaces the other, so that the rows under it do not move after a tick. */}
+      {justCompleted ? (
+        <CompletionCard checklist={justCompleted} />
+      ) : (
+        upNextTask && <UpNextCard task={upNextTask} />
+      )}
       <TodayPlan />
-      {!hasTaskRows && <StartPrompts />}
+      {!justCompleted && !upNextTask && <StartPrompts />}
 
       {openChecklists.length > 0 && <SectionHeading title="Open tasks" />}
       {openChecklists.map((checklist) => (
