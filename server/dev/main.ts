@@ -7,9 +7,11 @@ import { createPasswordUser } from '../src/auth/users.ts';
 import { parseConfig, parseModelConfig } from '../src/config.ts';
 import { createLogger } from '../src/logger.ts';
 import { runEntryPoint } from '../src/runEntryPoint.ts';
-import { startServer } from '../src/startServer.ts';
+import { runServer } from '../src/runServer.ts';
+import { createConsoleMailer } from './consoleMailer.ts';
 import { prepareDatabase } from './database.ts';
 import { DEFAULT_DATABASE_URL } from './databaseUrl.ts';
+import { fakeIdentityVerifier } from './fakeIdentityVerifier.ts';
 import { createFakeModel } from './fakeModel/createFakeModel.ts';
 import { AI_SCENARIO_HEADER, parseAiScenario } from './fakeModel/scenarios.ts';
 import { testLogin } from './testLogin.ts';
@@ -20,6 +22,7 @@ await runEntryPoint(async () => {
     // Every dev account is created from one address.
     SIGNUPS_PER_ADDRESS: '100000',
     LOGIN_ATTEMPTS_PER_ADDRESS: '100000',
+    PASSWORD_RESETS_PER_ADDRESS: '100000',
     ...process.env,
   });
   const isModelFake = !process.env.AI_PROVIDER;
@@ -33,11 +36,16 @@ await runEntryPoint(async () => {
   const database = await prepareDatabase(config.DATABASE_URL, logger);
   await createPasswordUser(database, testLogin);
 
-  const dependencies = { config, database, logger, model };
+  const mailer = createConsoleMailer();
+  const dependencies = { config, database, logger, model, mailer, identityVerifier: fakeIdentityVerifier };
   const devApp = new Hono<Env>()
     // The browser preview runs on another origin.
     .use(cors({ exposeHeaders: ['Retry-After'] }), contextStorage())
     .get('/dev/status', (context) => context.json({ isModelFake }))
+    .get('/dev/mail', (context) => {
+      const message = mailer.getLatestMessage(context.req.query('to') ?? '');
+      return message ? context.json({ text: message.text }) : context.notFound();
+    })
     .mount('/', createApp(dependencies).fetch, { replaceRequest: false });
-  startServer(devApp, dependencies);
+  await runServer(devApp, dependencies);
 });

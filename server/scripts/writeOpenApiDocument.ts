@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { DEFAULT_DATABASE_URL } from '../dev/databaseUrl.ts';
+import { fakeIdentityVerifier } from '../dev/fakeIdentityVerifier.ts';
 import { createFakeModel } from '../dev/fakeModel/createFakeModel.ts';
 import { createApp } from '../src/app.ts';
 import { parseConfig } from '../src/config.ts';
@@ -12,6 +13,7 @@ const app = createApp({
   database: drizzle(DEFAULT_DATABASE_URL),
   logger: createLogger('silent'),
   model: createFakeModel(),
+  identityVerifier: fakeIdentityVerifier,
 });
 
 const document = app.getOpenAPI31Document({

@@ -2,8 +2,10 @@ import { z } from '@hono/zod-openapi';
 
 const statusByErrorCode = {
   invalid_request: 400,
+  feature_disabled: 400,
   invalid_credentials: 401,
   invalid_session: 401,
+  stale_session: 401,
   not_found: 404,
   email_taken: 409,
   payload_too_large: 413,
@@ -12,6 +14,8 @@ const statusByErrorCode = {
   internal_error: 500,
   model_unavailable: 502,
   database_unavailable: 503,
+  identity_provider_unavailable: 503,
+  server_busy: 503,
   model_timeout: 504,
 } as const;
 

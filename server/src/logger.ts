@@ -1,22 +1,39 @@
 import { pino, type DestinationStream, type Logger } from 'pino';
 
-interface SerializedError {
-  name: string;
-  code?: unknown;
-  statusCode?: unknown;
-  cause?: SerializedError;
+/** Error properties that never hold request data. Drizzle's `query` has placeholders for its values. */
+const LOGGED_ERROR_PROPERTIES = new Set([
+  'code',
+  'statusCode',
+  'responseCode',
+  'syscall',
+  'query',
+  'table',
+  'column',
+  'constraint',
+]);
+
+/** Returns the stack without the message, which can span lines that look like frames. */
+function getStackFrames({ stack = '', message }: Error): string[] {
+  const messageIndex = stack.indexOf(message);
+  if (messageIndex === -1) return [];
+  return stack
+    .slice(messageIndex + message.length)
+    .split('\n')
+    .map((line) => line.trim())
+    .filter((line) => line.startsWith('at '));
 }
 
 /**
- * Keeps identifiers only. An AI SDK error holds the request's photo, and a Drizzle error holds the query
- * parameters, in its message and stack too.
+ * Omits the message and all unlisted properties. An AI SDK error holds the request's photo, a Drizzle error
+ * the query parameters, and an SMTP error the recipient.
  */
-function serializeError(error: unknown): SerializedError {
+function serializeError(error: unknown): Record<string, unknown> {
   if (!(error instanceof Error)) return { name: typeof error };
+  const properties = Object.entries(error).filter(([name]) => LOGGED_ERROR_PROPERTIES.has(name));
   return {
     name: error.name === 'Error' ? error.constructor.name : error.name,
-    code: 'code' in error ? error.code : undefined,
-    statusCode: 'statusCode' in error ? error.statusCode : undefined,
+    ...Object.fromEntries(properties),
+    stackFrames: getStackFrames(error),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };
 }

@@ -26,15 +26,17 @@ export const userTextSchema = z
   .trim()
   .refine((text) => !/[\0\p{Surrogate}]/u.test(text), 'Must not contain NUL or a lone surrogate');
 
-/** Creates a router that reports a validation failure as `invalid_request`, naming the field. */
-export function createRouter(): OpenAPIHono {
+/**
+ * Creates a router that reports the first invalid field as `invalid_request`. `userMessageByField` has the
+ * message for each field that a user types; any other field gets its name and the validator's message.
+ */
+export function createRouter(userMessageByField: Record<string, string> = {}): OpenAPIHono {
   return new OpenAPIHono({
     defaultHook: (result) => {
-      if (result.success) return;
-      const problems = result.error.issues
-        .slice(0, 3)
-        .map((issue) => `${issue.path.join('.') || 'body'}: ${issue.message}`);
-      throw new ApiError('invalid_request', problems.join('; '));
+      const issue = result.success ? undefined : result.error.issues[0];
+      if (!issue) return;
+      const field = issue.path.join('.') || 'body';
+      throw new ApiError('invalid_request', userMessageByField[field] ?? `${field}: ${issue.message}`);
     },
   });
 }

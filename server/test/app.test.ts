@@ -1,7 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { describe, expect, it } from 'vitest';
-import { credentials, startTestServer } from './support/testServer.ts';
+import { startTestServer } from './support/testServer.ts';
 
 async function createClosedDatabase() {
   const pool = new pg.Pool();
@@ -41,9 +41,11 @@ describe('error responses', () => {
   });
 
   it('hides the details of an unexpected exception', async () => {
-    const server = await startTestServer({ database: await createClosedDatabase() });
+    const server = await startTestServer({
+      identityVerifier: { verifyIdentity: () => Promise.reject(new TypeError('Internal detail')) },
+    });
 
-    const response = await server.sendRequest('POST', '/auth/login', { body: credentials });
+    const response = await server.signInWithPlatform();
 
     expect(response.body).toEqual({
       code: 'internal_error',

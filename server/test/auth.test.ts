@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { sessions, users } from '../src/db/schema.ts';
+import { credentials } from './support/apiClient.ts';
 import { selectAllRows } from './support/testDatabase.ts';
-import { credentials, database, startTestServer } from './support/testServer.ts';
+import { database, startTestServer } from './support/testServer.ts';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

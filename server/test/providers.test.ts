@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { jpegBase64 } from './support/apiClient.ts';
 import { providers, startMockProvider } from './support/mockProvider.ts';
-import { jpegBase64, startTestServer } from './support/testServer.ts';
+import { startTestServer } from './support/testServer.ts';
 
 const result = { isRoomVisible: true, tasks: [{ title: 'Wipe the table', detail: '', estMinutes: 3 }] };
 const resultJson = JSON.stringify(result);

@@ -1,11 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { credentials, startTestServer } from './support/testServer.ts';
-
-const otherCredentials = { ...credentials, email: 'other@example.com' };
-
-function sendLogin(server, fields = {}) {
-  return server.sendRequest('POST', '/auth/login', { body: { ...credentials, ...fields } });
-}
+import { credentials, otherCredentials } from './support/apiClient.ts';
+import { startTestServer } from './support/testServer.ts';
 
 function sendForwardedSignUp(server, body, forwardedFor) {
   return server.sendRequest('POST', '/auth/signup', { body, headers: { 'X-Forwarded-For': forwardedFor } });
@@ -14,9 +9,9 @@ function sendForwardedSignUp(server, body, forwardedFor) {
 describe('login limit', () => {
   it('answers 429 with Retry-After past the limit for one e-mail address', async () => {
     const server = await startTestServer({ environment: { LOGIN_ATTEMPTS_PER_EMAIL: '1' } });
-    await sendLogin(server);
+    await server.logIn();
 
-    const response = await sendLogin(server);
+    const response = await server.logIn();
 
     expect(response.status).toBe(429);
     expect(Number(response.headers.get('Retry-After'))).toBeGreaterThan(0);
@@ -24,17 +19,17 @@ describe('login limit', () => {
 
   it('counts attempts on different e-mail addresses from one client address', async () => {
     const server = await startTestServer({ environment: { LOGIN_ATTEMPTS_PER_ADDRESS: '1' } });
-    await sendLogin(server);
+    await server.logIn();
 
-    expect((await sendLogin(server, otherCredentials)).status).toBe(429);
+    expect((await server.logIn(otherCredentials)).status).toBe(429);
   });
 
   it('resets the count for an e-mail address after a successful login', async () => {
     const server = await startTestServer({ environment: { LOGIN_ATTEMPTS_PER_EMAIL: '1' } });
     await server.signUp();
-    await sendLogin(server);
+    await server.logIn();
 
-    expect((await sendLogin(server)).status).toBe(200);
+    expect((await server.logIn()).status).toBe(200);
   });
 });
 

@@ -1,7 +1,8 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createFakeModel } from '../dev/fakeModel/createFakeModel.ts';
+import { jpegBase64 } from './support/apiClient.ts';
 import { selectAllRows } from './support/testDatabase.ts';
-import { database, jpegBase64, startTestServer } from './support/testServer.ts';
+import { database, startTestServer } from './support/testServer.ts';
 
 async function scanAsNewUser(fields = {}, serverOptions = {}) {
   const server = await startTestServer(serverOptions);

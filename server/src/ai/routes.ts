@@ -5,6 +5,7 @@ import { limitBodySize } from '../middleware/limitBodySize.ts';
 import { createRateLimiter } from '../middleware/rateLimiter.ts';
 import { requireSession } from '../middleware/requireSession.ts';
 import { createRouter } from '../openApi.ts';
+import { limitInstanceConcurrency, limitUserConcurrency } from './concurrencyLimits.ts';
 import { generateOutput, type ModelRequest } from './generateOutput.ts';
 import { productCheckRoute } from './productCheck/contract.ts';
 import { buildProductCheckPrompt } from './productCheck/prompt.ts';
@@ -14,15 +15,10 @@ import { roomScanRoute } from './roomScan/contract.ts';
 import { buildRoomScanPrompt } from './roomScan/prompt.ts';
 
 const MAX_BODY_BYTES = 3 * 1024 * 1024;
-const DAY_SECONDS = 24 * 60 * 60;
 
 export function createAiRoutes(dependencies: Dependencies): OpenAPIHono {
   const { config, database } = dependencies;
-  const dailyLimiter = createRateLimiter(database, {
-    name: 'ai-user',
-    maxRequestCount: config.AI_REQUESTS_PER_USER,
-    windowSeconds: DAY_SECONDS,
-  });
+  const dailyLimiter = createRateLimiter(dependencies, 'ai-user');
 
   /** Counts after validation, so that an invalid request does not use the daily limit. */
   async function callModel<Result>(context: Context, request: ModelRequest<Result>): Promise<Result> {
@@ -31,7 +27,14 @@ export function createAiRoutes(dependencies: Dependencies): OpenAPIHono {
   }
 
   const router = createRouter();
-  router.use('/ai/*', requireSession(database), limitBodySize(MAX_BODY_BYTES));
+  router.use(
+    '/ai/*',
+    requireSession(database),
+    limitInstanceConcurrency(config.AI_CONCURRENCY_PER_INSTANCE),
+    limitUserConcurrency(dependencies),
+    // Last, because it buffers a chunked body.
+    limitBodySize(MAX_BODY_BYTES),
+  );
 
   router.openapi(roomScanRoute, async (context) => {
     return context.json(await callModel(context, buildRoomScanPrompt(context.req.valid('json'))), 200);

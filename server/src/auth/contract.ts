@@ -1,18 +1,24 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { bearerSecurity, describeJsonRequest, describeJsonResponse, errorResponses } from '../openApi.ts';
 
-const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 const passwordSchema = z.string().max(128);
+export const newPasswordSchema = passwordSchema.min(8);
 
-const userSchema = z.strictObject({ id: z.uuid(), email: z.string().nullable() }).openapi('User');
-const sessionSchema = z.strictObject({ token: z.string(), user: userSchema }).openapi('Session');
+export const credentialMessageByField = {
+  email: 'Enter a valid e-mail address.',
+  password: 'A password has 8 to 128 characters.',
+};
+
+export const userSchema = z.strictObject({ id: z.uuid(), email: z.string().nullable() }).openapi('User');
+export const sessionSchema = z.strictObject({ token: z.string(), user: userSchema }).openapi('Session');
 
 export const signUpRoute = createRoute({
   operationId: 'signUp',
   method: 'post',
   path: '/auth/signup',
   request: describeJsonRequest(
-    z.object({ email: emailSchema, password: passwordSchema.min(8) }).openapi('SignUpRequest'),
+    z.object({ email: emailSchema, password: newPasswordSchema }).openapi('SignUpRequest'),
   ),
   responses: { 201: describeJsonResponse('The new account’s session', sessionSchema), ...errorResponses },
 });

@@ -1,7 +1,6 @@
 import { createRoute, z, type OpenAPIHono } from '@hono/zod-openapi';
 import { sql } from 'drizzle-orm';
 import type { Dependencies } from '../dependencies.ts';
-import { ApiError } from '../errors.ts';
 import { createRouter, describeJsonResponse, errorResponses } from '../openApi.ts';
 
 const healthRoute = createRoute({
@@ -18,11 +17,7 @@ export function createHealthRoutes({ database }: Dependencies): OpenAPIHono {
   const router = createRouter();
 
   router.openapi(healthRoute, async (context) => {
-    try {
-      await database.execute(sql`select 1`);
-    } catch (cause) {
-      throw new ApiError('database_unavailable', 'The database did not answer.', { cause });
-    }
+    await database.execute(sql`select 1`);
     return context.json({ status: 'ok' as const }, 200);
   });
 

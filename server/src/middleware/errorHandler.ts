@@ -1,6 +1,6 @@
-import type { ErrorHandler } from 'hono';
+import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
-import type { Logger } from 'pino';
+import { isConnectionFailure, isForeignKeyViolation } from '../db/errors.ts';
 import { ApiError } from '../errors.ts';
 
 function toApiError(error: Error): ApiError {
@@ -9,14 +9,14 @@ function toApiError(error: Error): ApiError {
   if (error instanceof HTTPException && error.status < 500) {
     return new ApiError('invalid_request', 'The request body must be valid application/json.');
   }
-  return new ApiError('internal_error', 'The server failed to handle the request.', { cause: error });
+  // Every foreign key references `users`, so the account was deleted during this request.
+  if (isForeignKeyViolation(error)) return new ApiError('invalid_session', 'Please sign in again.');
+  if (isConnectionFailure(error)) return new ApiError('database_unavailable', 'The database did not answer.');
+  return new ApiError('internal_error', 'The server failed to handle the request.');
 }
 
-export function createErrorHandler(logger: Logger): ErrorHandler {
-  return (thrownError, context) => {
-    const error = toApiError(thrownError);
-    if (error.statusCode >= 500) logger.error({ error }, 'Request failed');
-    if (error.retryAfterSeconds) context.header('Retry-After', String(error.retryAfterSeconds));
-    return context.json({ code: error.code, message: error.message }, error.statusCode);
-  };
+export function handleError(thrownError: Error, context: Context): Response {
+  const error = toApiError(thrownError);
+  if (error.retryAfterSeconds) context.header('Retry-After', String(error.retryAfterSeconds));
+  return context.json({ code: error.code, message: error.message }, error.statusCode);
 }

@@ -1,0 +1,32 @@
+import { createRoute, z } from '@hono/zod-openapi';
+import { describeJsonRequest, describeJsonResponse, errorResponses } from '../../openApi.ts';
+import { sessionSchema } from '../contract.ts';
+import { PROVIDERS } from './providers.ts';
+
+const platformSignInRequestSchema = z
+  .object({
+    provider: z.enum(PROVIDERS),
+    identityToken: z.string().min(1).max(8192),
+    nonce: z
+      .string()
+      .max(256)
+      .optional()
+      .openapi({ description: 'Required for Apple: the value passed to its sign-in request, unhashed' }),
+    authorizationCode: z
+      .string()
+      .max(1024)
+      .optional()
+      .openapi({ description: 'From Apple; lets the server revoke the grant on account deletion' }),
+  })
+  .openapi('PlatformSignInRequest');
+
+export const platformSignInRoute = createRoute({
+  operationId: 'signInWithPlatform',
+  method: 'post',
+  path: '/auth/platform',
+  request: describeJsonRequest(platformSignInRequestSchema),
+  responses: {
+    200: describeJsonResponse('A new session; the first sign-in creates the account', sessionSchema),
+    ...errorResponses,
+  },
+});
