@@ -50,16 +50,16 @@ describe('POST /auth/signup', () => {
   });
 
   it.each([
-    ['email', 'not-an-address'],
-    ['password', '7 chars'],
-    ['password', 'x'.repeat(129)],
-  ])('names the invalid field %s', async (field, value) => {
+    ['email', 'not-an-address', 'Enter a valid e-mail address.'],
+    ['password', '7 chars', 'A password has 8 to 128 characters.'],
+    ['password', 'x'.repeat(129), 'A password has 8 to 128 characters.'],
+  ])('explains an invalid %s to the user', async (field, value, expectedMessage) => {
     const server = await startTestServer();
 
     const body = { ...credentials, [field]: value };
     const response = await server.sendRequest('POST', '/auth/signup', { body });
 
-    expect(response).toMatchObject({ status: 400, body: { message: expect.stringContaining(field) } });
+    expect(response).toMatchObject({ status: 400, body: { message: expectedMessage } });
   });
 });
 
