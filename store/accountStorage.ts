@@ -6,13 +6,15 @@ import { initializeDatabase, type DatabaseQueue } from '@/storage/database';
 export interface AccountStorage {
   databaseQueue: DatabaseQueue;
   photoDirectory: PhotoDirectory;
-  /** Aborts at sign-out. Work that outlives it must stop, or it would reach the next account. */
+  /** Aborts at sign-out and at a restore. Work that outlives it must stop, or it would reach other records. */
   signal: AbortSignal;
 }
 
 export interface AccountStorageManager {
   openAccountStorage(userId: string): Promise<void>;
   closeAccountStorage(): Promise<void>;
+  /** Aborts the current `signal` and replaces it. The account stays open. */
+  abortAccountWork(): void;
   /** Throws when no account is open. */
   getAccountStorage(): AccountStorage;
 }
@@ -36,10 +38,17 @@ export function createAccountStorageManager(services: Services): AccountStorageM
     current = { storage: { databaseQueue, photoDirectory, signal: abortController.signal }, abortController };
   }
 
+  function abortAccountWork(): void {
+    if (!current) return;
+    current.abortController.abort();
+    const abortController = new AbortController();
+    current = { storage: { ...current.storage, signal: abortController.signal }, abortController };
+  }
+
   function getAccountStorage(): AccountStorage {
     if (!current) throw new Error('getAccountStorage was called while no account is open');
     return current.storage;
   }
 
-  return { openAccountStorage, closeAccountStorage, getAccountStorage };
+  return { openAccountStorage, closeAccountStorage, abortAccountWork, getAccountStorage };
 }

@@ -1,24 +1,26 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import type { Failure } from '@/types/result';
 
+export const TAG_TYPES = [
+  /** One checklist with its tasks, by id. */
+  'Checklist',
+  /** Any query that reads several checklists or their tasks. */
+  'ChecklistList',
+  'Member',
+  'Pause',
+  'Plan',
+  'ProductCheck',
+  'Recipe',
+  'Room',
+  'Routine',
+  'Scan',
+  'Score',
+] as const;
+
 /** The query cache over SQLite. Each feature injects its own endpoints. */
 export const databaseApi = createApi({
   reducerPath: 'database',
   baseQuery: fakeBaseQuery<Failure>(),
-  tagTypes: [
-    /** One checklist with its tasks, by id. */
-    'Checklist',
-    /** Any query that reads several checklists or their tasks. */
-    'ChecklistList',
-    'Member',
-    'Pause',
-    'Plan',
-    'ProductCheck',
-    'Recipe',
-    'Room',
-    'Routine',
-    'Scan',
-    'Score',
-  ],
+  tagTypes: TAG_TYPES,
   endpoints: () => ({}),
 });

@@ -1,4 +1,5 @@
-import { combineSlices } from '@reduxjs/toolkit';
+import { combineSlices, type Reducer } from '@reduxjs/toolkit';
+import { startRestore } from './backup/startRestore';
 import { clockSlice } from './clock';
 import { databaseApi } from './databaseApi';
 import { promptSlice } from './prompt';
@@ -6,7 +7,7 @@ import { scanRequestsSlice } from './scans/scanRequestsSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { settingsSlice } from './settings';
 
-export const rootReducer = combineSlices(
+const combinedReducer = combineSlices(
   clockSlice,
   databaseApi,
   promptSlice,
@@ -14,3 +15,7 @@ export const rootReducer = combineSlices(
   sessionSlice,
   settingsSlice,
 );
+
+/** A restore replaces every scan, so it resets the scan requests to their initial state. */
+export const rootReducer: Reducer<ReturnType<typeof combinedReducer>> = (state, action) =>
+  combinedReducer(startRestore.match(action) ? { ...state, scanRequests: undefined } : state, action);

@@ -28,6 +28,7 @@ export function createTestDatabaseFiles(): DatabaseFiles {
       if (!databases.has(userId)) databases.set(userId, new SqliteDatabase(':memory:'));
       return createTestConnection(databases.get(userId));
     },
+    deleteDatabase: async (userId) => void databases.delete(userId),
   };
 }
 

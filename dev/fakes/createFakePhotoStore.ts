@@ -21,6 +21,12 @@ export function createFakePhotoStore({
   function getDirectory(userId: string): PhotoDirectory {
     const prefix = `/${userId}/`;
 
+    async function listFileNames(): Promise<string[]> {
+      return [...files.keys()]
+        .filter((path) => path.startsWith(prefix))
+        .map((path) => path.slice(prefix.length));
+    }
+
     async function deletePhoto(fileName: string): Promise<void> {
       files.delete(prefix + fileName);
       await onDelete?.(prefix + fileName);
@@ -35,9 +41,18 @@ export function createFakePhotoStore({
       getPhotoUri: (fileName) =>
         files.has(prefix + fileName) ? `data:image/jpeg;base64,${files.get(prefix + fileName)}` : '',
       readPhotoAsBase64: async (fileName) => files.get(prefix + fileName) ?? null,
+      listFileNames,
       deletePhoto,
+      async deleteAllPhotos() {
+        for (const fileName of await listFileNames()) await deletePhoto(fileName);
+      },
     };
   }
 
-  return { files, getDirectory, deleteTemporaryPhoto: async () => undefined };
+  return {
+    files,
+    getDirectory,
+    deleteTemporaryPhoto: async () => undefined,
+    deleteAllTemporaryPhotos: async () => undefined,
+  };
 }

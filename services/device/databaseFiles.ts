@@ -1,4 +1,6 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+const SIDE_FILE_SUFFIXES = ['-journal', '-wal', '-shm'];
 
 export type SqlValue = string | number | null;
 
@@ -11,6 +13,8 @@ export interface SqlConnection {
 /** Each account has its own SQLite file. */
 export interface DatabaseFiles {
   openDatabase(userId: string): Promise<SqlConnection>;
+  /** The database must be closed. Succeeds when it is already gone. */
+  deleteDatabase(userId: string): Promise<void>;
 }
 
 function getFileName(userId: string): string {
@@ -32,5 +36,15 @@ export const databaseFiles: DatabaseFiles = {
       },
       close: () => database.closeAsync(),
     };
+  },
+
+  async deleteDatabase(userId) {
+    const fileName = getFileName(userId);
+    // deleteDatabaseAsync rejects for a missing file, and opening creates it.
+    const database = await openDatabaseAsync(fileName);
+    await database.closeAsync();
+    await deleteDatabaseAsync(fileName);
+    // Side files remain only after a crash, so these calls normally reject.
+    await Promise.allSettled(SIDE_FILE_SUFFIXES.map((suffix) => deleteDatabaseAsync(fileName + suffix)));
   },
 };
