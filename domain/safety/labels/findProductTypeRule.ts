@@ -1,0 +1,40 @@
+import type { LabelIngredient } from './collectIngredients';
+import { createPhraseMatcher } from './createPhraseMatcher';
+import { PRODUCT_TYPE_RULES, type ProductType, type ProductTypeRule } from './productTypes';
+import { removeNegatedMatches } from './removeNegatedMatches';
+import type { TokenizedText } from './tokenizeLabel';
+
+const matchLabelTypes = createPhraseMatcher(() =>
+  PRODUCT_TYPE_RULES.map(({ type, phrases }) => ({ value: type, phrases })),
+);
+const matchNameTypes = createPhraseMatcher(() =>
+  PRODUCT_TYPE_RULES.map(({ type, phrases, nameKeywords }) => ({
+    value: type,
+    phrases: `${phrases}|${nameKeywords}`,
+  })),
+);
+
+function findTypes({ text, tokens }: TokenizedText, matchTypes: typeof matchLabelTypes): ProductType[] {
+  const matches = matchTypes(tokens);
+  return matches.length === 0 ? [] : removeNegatedMatches(text, matches).map((match) => match.value);
+}
+
+/** A laundry packet is mostly detergent, in a soluble film. A dishwasher packet starts with a salt. */
+function hasLaundryPacketFormula(ingredients: LabelIngredient[]): boolean {
+  return (
+    ingredients.slice(0, 2).some(({ family }) => family === 'surfactant') &&
+    ingredients[0]?.family !== 'water' &&
+    ingredients.some(({ name }) => name === 'polyvinyl alcohol')
+  );
+}
+
+/** Returns the rule for the product's type, from its name, its label text and its ingredients. */
+export function findProductTypeRule(
+  label: TokenizedText,
+  productName: TokenizedText,
+  ingredients: LabelIngredient[],
+): ProductTypeRule | null {
+  const types = new Set([...findTypes(productName, matchNameTypes), ...findTypes(label, matchLabelTypes)]);
+  if (hasLaundryPacketFormula(ingredients)) types.add('laundryPacket');
+  return PRODUCT_TYPE_RULES.find((rule) => types.has(rule.type)) ?? null;
+}

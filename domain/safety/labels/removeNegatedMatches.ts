@@ -1,0 +1,64 @@
+import type { TextRange } from './tokenizeLabel';
+
+/** Bounds the text that one negation is searched in, which keeps the total time linear. */
+const MAX_SCOPE_LENGTH = 200;
+
+const WORD_NEGATION =
+  /\b[a-z]+(?:-\n?| )(?:free\b(?! (?:of|from|available)\b)|alternative|substitute)|\b(?:non[- ]|(?<![\d.,])0 ?% )[a-z]+|\b(?:may|can|will|not) bleach\b/gi;
+const CLAUSE_NEGATION = new RegExp(
+  [
+    /\bfree\s(?:of|from)\b:?/,
+    /\b(?:contains?|has|with)\sno\b:?/,
+    /(?:\bnot|n['’]t|\bnever)\s(?:contains?|include|made\swith|an?)\b:?/,
+    /(?:\bnot|n['’]t|\bnever|\bavoid|\bif|\bwhen)\s(?:be\s)?(?:mix|combin)[a-z]*/,
+    /(?:\bnot|n['’]t|\bnever)\s(?:be\s)?used?\s(?:[a-z]+\s){0,4}?(?:with|after)\b/,
+    /\b(?:incompatible|reacts?|contact)\swith\b/,
+    /\b(?:without|unlike|instead\sof|alternative\sto|may\srelease|releases|liberates)\b/,
+    /(?<!\bcas[- ])\bno(?= [a-z])/,
+  ]
+    .map((pattern) => pattern.source)
+    .join('|'),
+  'gi',
+);
+const SENTENCE_END =
+  /[.!?](?:\s|$)|:|\n ?\n|\b(?:but|just|only|ingredients?|(?<!(?:that|which)\s)contains|made\swith)\b/i;
+/** A capitalized line starts a new statement unless the previous line is visibly unfinished. */
+const STATEMENT_LINE =
+  /(?<!^|,|\b(?:or|and|with|as|other|containing|OR|AND|WITH|AS|OTHER|CONTAINING)) ?\n ?[^a-z ]/;
+const UNOPENED_PARENTHESIS = /^[^()]*(?=\))/;
+const ALTERNATIVES = /^[^]*\bn?or\b[^,;•]*/i;
+const FIRST_ITEM = /^[^,;•]*/;
+const OPEN_LIST = /[,;•][^,;•.!?\n]*$/;
+
+function truncateAt(text: string, pattern: RegExp): string {
+  const index = text.search(pattern);
+  return index < 0 ? text : text.slice(0, index);
+}
+
+/** Returns the number of characters after `negation` that it applies to. */
+function getScopeLength(text: string, negation: TextRange): number {
+  const followingText = text.slice(negation.end, negation.end + MAX_SCOPE_LENGTH);
+  const sentence = truncateAt(truncateAt(followingText, SENTENCE_END), STATEMENT_LINE);
+  const clause = UNOPENED_PARENTHESIS.exec(sentence)?.[0] ?? sentence;
+
+  // In "water, no dyes, bleach" the later items are ingredients, unless "or" ties them to the negation.
+  const isBareNo = text.slice(negation.start, negation.end).toLowerCase() === 'no';
+  const isInsideList = OPEN_LIST.test(
+    text.slice(Math.max(negation.start - MAX_SCOPE_LENGTH, 0), negation.start),
+  );
+  if (!isBareNo && !isInsideList) return clause.length;
+  return (ALTERNATIVES.exec(clause) ?? FIRST_ITEM.exec(clause))?.[0].length ?? 0;
+}
+
+/** Drops the `matches` that `text` denies or warns against: "bleach-free", "do not mix with ammonia". */
+export function removeNegatedMatches<Match extends TextRange>(text: string, matches: Match[]): Match[] {
+  const negationMask = new Uint8Array(text.length);
+  for (const { 0: phrase, index: start } of text.matchAll(WORD_NEGATION)) {
+    negationMask.fill(1, start, start + phrase.length);
+  }
+  for (const { 0: phrase, index: start } of text.matchAll(CLAUSE_NEGATION)) {
+    const end = start + phrase.length;
+    negationMask.fill(1, end, end + getScopeLength(text, { start, end }));
+  }
+  return matches.filter((match) => negationMask[match.end - 1] === 0);
+}

@@ -1,0 +1,77 @@
+import type { IngredientMention } from './findIngredientMentions';
+import { CAS_NUMBER, type TextRange, type Token } from './tokenizeLabel';
+import { isFiller, isModifier } from './vocabulary';
+
+/** The text between two separators: in a list, one ingredient. The range spans its tokens. */
+export interface Item extends TextRange {
+  tokens: Token[];
+  mentions: IngredientMention[];
+}
+
+export type MentionsByToken = Map<Token, IngredientMention>;
+
+/** The later parts of an inverted name, as in "Fatty acids, C12-18, methyl esters, sodium salts". */
+const NAME_CONTINUATION =
+  /^(?:reaction products|(?:co)?polymers? with|telomer|compds|hydrotreated)|^(?:(?:eth|prop)oxylated|sulfonated|branched|homopolymer|chlorides|oxides|sweet|coco)$|(?:salts|ium salt|esters?|derivs|derivatives|yl)$/i;
+
+function appendItem(item: Item, nextItem: Item): void {
+  item.end = nextItem.end;
+  item.tokens.push(...nextItem.tokens);
+  item.mentions.push(...nextItem.mentions);
+}
+
+function splitAtSeparators(tokens: Token[], mentionsByToken: MentionsByToken): Item[] {
+  const items: Item[] = [];
+  for (const token of tokens) {
+    const mention = mentionsByToken.get(token);
+    const startsMention = mention?.start === token.start;
+    const tokenItem = {
+      start: token.start,
+      end: token.end,
+      tokens: [token],
+      mentions: startsMention ? [mention] : [],
+    };
+    const item = items.at(-1);
+    if (item && (token.boundary === 'none' || (mention && !startsMention))) appendItem(item, tokenItem);
+    else items.push(tokenItem);
+  }
+  return items;
+}
+
+function joinItems(items: Item[], isSameItem: (item: Item, nextItem: Item) => boolean): Item[] {
+  const joinedItems: Item[] = [];
+  items.forEach((item, index) => {
+    const previousItem = items[index - 1];
+    const joinedItem = joinedItems.at(-1);
+    if (previousItem && joinedItem && isSameItem(previousItem, item)) appendItem(joinedItem, item);
+    else joinedItems.push({ ...item, tokens: [...item.tokens], mentions: [...item.mentions] });
+  });
+  return joinedItems;
+}
+
+function isWrappedName(item: Item, nextItem: Item): boolean {
+  return (
+    nextItem.tokens[0]?.boundary === 'line' && item.mentions.length === 0 && item.tokens.every(isModifier)
+  );
+}
+
+/** Splits a section's `tokens` into items, and omits those that name no substance. */
+export function splitItems(text: string, tokens: Token[], mentionsByToken: MentionsByToken): Item[] {
+  const unwrappedItems = joinItems(splitAtSeparators(tokens, mentionsByToken), isWrappedName);
+  const items = joinItems(unwrappedItems, (_, { start, end }) =>
+    NAME_CONTINUATION.test(text.slice(start, end)),
+  );
+  return items.filter((item) => !item.tokens.every(isFiller));
+}
+
+/** Returns true when the table accounts for every word of `item`. */
+export function isFullyRecognized(item: Item): boolean {
+  const matchedTokens = new Set(item.mentions.flatMap((mention) => mention.tokens));
+  return (
+    matchedTokens.size > 0 &&
+    item.tokens.every(
+      (token) =>
+        matchedTokens.has(token) || isModifier(token) || isFiller(token) || CAS_NUMBER.test(token.key),
+    )
+  );
+}

@@ -1,0 +1,37 @@
+import { foldSpelling, type Token } from './tokenizeLabel';
+
+const FATTY_CHAIN_STEMS = foldSpelling(
+  '(?:di|iso)?(?:alk|capr|cet|cetear|coc|dec|dodec|glycer|hex|laur|myr|myrist|oct|ole|palm|par|stear|tridec|undec)',
+);
+
+/** Matches the key of a word that starts with a fatty chain, such as "laureth" or "cocamidopropylamine". */
+export const FATTY_CHAIN_PREFIX = new RegExp(`^${FATTY_CHAIN_STEMS}`);
+
+/** Parts of a chemical name that don't change the hazard of the ingredient that they accompany. */
+const MODIFIER = createWordPattern([
+  `${FATTY_CHAIN_STEMS}(?:o|yl|oyl|ylyl|amidopropyl)`,
+  '(?:mono|di|tri|tetra|penta)?(?:sodium|potassium|hydrate)|magnesium|calcium|ammonium|tea|mea|mipa',
+  '(?:di|tri|hydroxy)?(?:methyl|ethyl|propyl)|benzyl|polyglyceryl|alpha|beta|gamma|tert|linear|branched|secondary',
+  'ethoxylated|propoxylated|sulfonated|hydrogenated|saponified|hydrated|anhydrous|salts|esters?|derivs|derivatives',
+  'coconut|palm|kernel|tallow|soy|corn|olive|apple|vegetable|leaf|juice|extract|fatty',
+]);
+
+/** Words in an ingredient list that name no substance. */
+const FILLER = createWordPattern([
+  'and|or|of|from|with|as|to|than|less|more|but|over|including|also',
+  'purified|distilled|deionized|demineralized|filtered|pure|organic|natural|naturally|certified|food|grade|usp',
+  'plant|mineral|based|derived|powder|solution|diluted|acidity',
+  'cas|no|number|weight|wt|percent|function|purpose|trade|secret|hazardous|yes|components?|common|name|synonyms',
+]);
+
+function createWordPattern(alternatives: string[]): RegExp {
+  return new RegExp(`^(?:${foldSpelling(alternatives.join('|'))})$`);
+}
+
+export function isModifier(token: Token): boolean {
+  return MODIFIER.test(token.key);
+}
+
+export function isFiller(token: Token): boolean {
+  return FILLER.test(token.key);
+}
