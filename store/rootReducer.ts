@@ -1,4 +1,5 @@
 import { combineSlices, type Reducer } from '@reduxjs/toolkit';
+import { deletionSlice } from './account/deletionSlice';
 import { startRestore } from './backup/startRestore';
 import { clockSlice } from './clock';
 import { databaseApi } from './databaseApi';
@@ -10,6 +11,7 @@ import { settingsSlice } from './settings';
 const combinedReducer = combineSlices(
   clockSlice,
   databaseApi,
+  deletionSlice,
   promptSlice,
   scanRequestsSlice,
   sessionSlice,

@@ -31,7 +31,8 @@ export function loadSettings(userId: string): AppThunk {
 export function updateSettings(changes: Partial<Settings>): AppThunk<boolean> {
   return async (dispatch, getState, { services }) => {
     const { session, settings: previousSettings } = getState();
-    if (!session.current) return false;
+    // During a deletion, a write would bring the erased settings back.
+    if (!session.current || session.phase === 'deleting') return false;
     const settings = { ...previousSettings, ...changes };
     dispatch(setSettings(settings));
     try {

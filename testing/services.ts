@@ -56,6 +56,7 @@ export type TestServices = ReturnType<typeof createTestServices>;
 export interface AccountOptions {
   services?: TestServices;
   email?: string;
+  method?: 'password' | 'apple';
   settings?: Partial<Settings>;
 }
 
@@ -63,9 +64,14 @@ export interface AccountOptions {
 export async function createTestAccount({
   services = createTestServices(),
   email = credentials.email,
+  method = 'password',
   settings,
 }: AccountOptions = {}) {
-  const { value: session } = await services.apiClient.signUp({ ...credentials, email });
+  const { value: issuedSession } =
+    method === 'password'
+      ? await services.apiClient.signUp({ ...credentials, email })
+      : await services.apiClient.signInWithPlatform((await services.platformAuth.requestCredential()).value);
+  const session = { ...issuedSession, method };
   await writeStoredSession(services.keyValueStore, session);
   await services.keyValueStore.setItem(
     getSettingsKey(session.user.id),
@@ -73,4 +79,9 @@ export async function createTestAccount({
   );
   const database = await createTestDatabase(await services.databaseFiles.openDatabase(session.user.id));
   return { services, session, database };
+}
+
+/** Makes every session too old for deleting an account. */
+export function markSessionsStale({ apiClient }: TestServices) {
+  for (const session of apiClient.sessions.values()) session.isFresh = false;
 }

@@ -19,6 +19,7 @@ export type StackParamList = {
   SignIn: undefined;
   ResetPassword: { email: string };
   StorageError: undefined;
+  DeletionProgress: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Checklist: { checklistId: string };
   EarlierChecklists: undefined;

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { DeleteAccountScreen } from '@/app/screens/account/DeleteAccountScreen';
+import { DeletionProgressScreen } from '@/app/screens/account/DeletionProgressScreen';
 import { PrivacyScreen } from '@/app/screens/account/PrivacyScreen';
 import { ResetPasswordScreen } from '@/app/screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '@/app/screens/auth/SignInScreen';
@@ -38,6 +39,7 @@ export function StackNavigator(): ReactNode {
         </>
       )}
       {phase === 'storageFailed' && <Stack.Screen name="StorageError" component={StorageErrorScreen} />}
+      {phase === 'deleting' && <Stack.Screen name="DeletionProgress" component={DeletionProgressScreen} />}
       {phase === 'signedIn' && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />

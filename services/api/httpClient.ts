@@ -31,6 +31,8 @@ function toFailure(response: AxiosResponse | undefined): Failure {
   switch (body.code) {
     case 'invalid_session':
       return { kind: 'invalidSession' };
+    case 'stale_session':
+      return { kind: 'staleSession' };
     case 'invalid_model_output':
       return { kind: 'invalidOutput' };
     case 'rate_limited':

@@ -4,7 +4,7 @@ import { cancelReminders } from '@/store/reminders/cancelReminders';
 import { loadSettings } from '@/store/settings';
 import type { AppThunk } from '@/store/types';
 import type { Session } from '@/types/session';
-import { clearSession, setSession } from './sessionSlice';
+import { clearSession, replaceSession, setSession } from './sessionSlice';
 import { deleteStoredSession, readStoredSession, writeStoredSession } from './storedSession';
 
 /** Opens the account's settings and database. A failure erases nothing and can be retried. */
@@ -32,8 +32,10 @@ export function closeAccount(): AppThunk {
 export function restoreSession(): AppThunk {
   return async (dispatch, _getState, { services }) => {
     const session = await readStoredSession(services.keyValueStore).catch(services.logError);
-    if (session) await dispatch(openAccount(session));
-    else dispatch(clearSession());
+    if (!session) dispatch(clearSession());
+    // Opening the account would create its erased database again.
+    else if (session.deletionStage) dispatch(setSession({ phase: 'deleting', current: session }));
+    else await dispatch(openAccount(session));
   };
 }
 
@@ -42,6 +44,20 @@ export function startSession(session: Session): AppThunk {
   return async (dispatch, _getState, { services }) => {
     await writeStoredSession(services.keyValueStore, session).catch(services.logError);
     await dispatch(openAccount(session));
+  };
+}
+
+/** Gives `session` a new token, and revokes the old one. The account stays open. */
+export function renewSession(session: Session, token: string): AppThunk {
+  return async (dispatch, _getState, { services }) => {
+    const renewedSession = { ...session, token };
+    dispatch(replaceSession(renewedSession));
+    try {
+      await writeStoredSession(services.keyValueStore, renewedSession);
+      void services.apiClient.logOut({ token: session.token });
+    } catch (error) {
+      services.logError(error);
+    }
   };
 }
 

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Session } from '@/types/session';
 
 interface SessionState {
-  phase: 'starting' | 'signedOut' | 'storageFailed' | 'signedIn';
+  phase: 'starting' | 'signedOut' | 'storageFailed' | 'signedIn' | 'deleting';
   current: Session | null;
 }
 
@@ -13,9 +13,12 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     setSession: (_state, action: PayloadAction<SessionState>) => action.payload,
+    replaceSession(state, action: PayloadAction<Session>) {
+      state.current = action.payload;
+    },
     /** Every slice that holds account data resets on this action. */
     clearSession: (): SessionState => ({ phase: 'signedOut', current: null }),
   },
 });
 
-export const { setSession, clearSession } = sessionSlice.actions;
+export const { setSession, replaceSession, clearSession } = sessionSlice.actions;

@@ -1,12 +1,18 @@
+import { z } from 'zod';
 import { zSession } from '@/services/api/generated/zod.gen';
 import type { KeyValueStore } from '@/services/device/keyValueStore';
 import type { Session } from '@/types/session';
 
 const SESSION_KEY = 'session';
 
+const storedSessionSchema = zSession.extend({
+  method: z.enum(['password', 'apple', 'google']).default('password'),
+  deletionStage: z.enum(['started', 'dataErased']).optional(),
+});
+
 export async function readStoredSession(keyValueStore: KeyValueStore): Promise<Session | null> {
   const json = await keyValueStore.getItem(SESSION_KEY);
-  return json ? zSession.parse(JSON.parse(json)) : null;
+  return json ? storedSessionSchema.parse(JSON.parse(json)) : null;
 }
 
 export function writeStoredSession(keyValueStore: KeyValueStore, session: Session): Promise<void> {

@@ -1,4 +1,5 @@
-import { FormikProvider, useFormik } from 'formik';
+import { useNavigation } from '@react-navigation/native';
+import { FormikProvider } from 'formik';
 import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { object } from 'yup';
@@ -8,9 +9,9 @@ import { Button } from '@/components/ui/Button';
 import { FailureBanner } from '@/components/ui/FailureBanner';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { emailSchema, newPasswordSchema, passwordSchema } from '@/domain/formSchemas';
+import { useRequestForm } from '@/hooks/useRequestForm';
 import { useAppDispatch } from '@/hooks/useStore';
 import { signInWithPassword, type SignInMode } from '@/store/session/signIn';
-import type { Failure } from '@/types/result';
 
 const modeOptions = [
   { value: 'logIn', label: 'Sign in' },
@@ -23,24 +24,19 @@ const schemaByMode = {
 };
 
 export function SignInForm(): ReactNode {
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const passwordInput = useRef<TextInput>(null);
   const [mode, setMode] = useState<SignInMode>('logIn');
-  const [failure, setFailure] = useState<Failure | null>(null);
 
-  const form = useFormik({
+  const { form, failure } = useRequestForm({
     initialValues: { email: '', password: '' },
     validationSchema: schemaByMode[mode],
-    onSubmit: async (credentials) => {
-      setFailure(null);
-      const result = await dispatch(signInWithPassword(mode, credentials));
-      if (!result.ok) setFailure(result.failure);
-    },
+    sendRequest: (credentials) => dispatch(signInWithPassword(mode, credentials)),
   });
 
   function changeMode(nextMode: SignInMode): void {
     setMode(nextMode);
-    setFailure(null);
     form.resetForm({ values: form.values });
   }
 
@@ -63,6 +59,14 @@ export function SignInForm(): ReactNode {
         isBusy={form.isSubmitting}
         onPress={form.submitForm}
       />
+      {mode === 'logIn' && (
+        <Button
+          label="Forgot your password?"
+          variant="text"
+          isCompact
+          onPress={() => navigation.navigate('ResetPassword', { email: form.values.email })}
+        />
+      )}
     </FormikProvider>
   );
 }

@@ -46,6 +46,45 @@ describe('sign-in', () => {
   });
 });
 
+describe('platform sign-in', () => {
+  it('leads to Today', async () => {
+    await renderApp(createTestServices());
+
+    await pressButton('Continue with Apple');
+
+    expect(await screen.findByText('Not sure where to start?')).toBeOnTheScreen();
+  });
+
+  it('is hidden when it is unavailable', async () => {
+    const services = createTestServices();
+    services.platformAuth.isAvailable = async () => false;
+
+    await renderApp(services);
+
+    expect(screen.queryByText(/^(or|Continue with Apple)$/)).toBeNull();
+  });
+
+  it('reports a failure of the platform’s sheet', async () => {
+    const services = createTestServices();
+    services.platformAuth.requestCredential = async () => createFailure({ kind: 'platformSignIn' });
+    await renderApp(services);
+
+    await pressButton('Continue with Apple');
+
+    expect(await screen.findByText('That sign-in didn’t finish')).toBeOnTheScreen();
+  });
+
+  it('does not report a cancellation', async () => {
+    const services = createTestServices();
+    services.platformAuth.requestCredential = async () => createFailure({ kind: 'cancelled' });
+    await renderApp(services);
+
+    await pressButton('Continue with Apple');
+
+    expect(screen.queryByText('Not sent')).toBeNull();
+  });
+});
+
 describe('sign-out', () => {
   it('does not wait for the server', async () => {
     const { services } = await renderSignedInApp();

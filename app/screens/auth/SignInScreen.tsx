@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PlatformSignIn } from '@/components/account/PlatformSignIn';
 import { Logo } from '@/components/illustrations/Logo';
+import { Divider } from '@/components/ui/Divider';
 import { Hero } from '@/components/ui/Hero';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -25,9 +27,24 @@ export function SignInScreen(): ReactNode {
     </Hero>
   );
 
+  const separator = (
+    <View style={styles.separator}>
+      <View style={styles.line}>
+        <Divider />
+      </View>
+      <Text variant="caption" color="textMuted">
+        or
+      </Text>
+      <View style={styles.line}>
+        <Divider />
+      </View>
+    </View>
+  );
+
   return (
     <Screen hero={hero}>
       <SignInForm />
+      <PlatformSignIn header={separator} />
     </Screen>
   );
 }
@@ -35,4 +52,6 @@ export function SignInScreen(): ReactNode {
 const styles = StyleSheet.create({
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   tagline: { gap: spacing.sm, paddingBottom: spacing.sm },
+  separator: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  line: { flex: 1 },
 });

@@ -1,44 +1,97 @@
 import { createFailure, createSuccess } from '@/domain/result';
 import type { AccountApi } from '@/services/api/accountApi';
+import type { Session, User } from '@/services/api/generated/types.gen';
 import { createId } from '@/storage/rows';
 import type { Result } from '@/types/result';
-import type { Session, User } from '@/types/session';
+
+export const FAKE_RESET_CODE = '246810';
+
+interface FakeAccount {
+  user: User;
+  password?: string;
+  resetCode?: string;
+}
 
 export interface FakeAccountApi extends AccountApi {
+  /** By e-mail address, or by identity token for a platform account. */
+  accounts: Map<string, FakeAccount>;
   /** Valid sessions by token. Clear it to expire them. */
-  sessions: Map<string, { user: User }>;
+  sessions: Map<string, { user: User; isFresh: boolean }>;
+}
+
+function normalizeEmail(email: string): string {
+  return email.trim().toLowerCase();
+}
+
+function rejectRequest(code: string, message: string): Result<never> {
+  return createFailure({ kind: 'rejected', code, message });
+}
+
+function deleteUserEntries(entries: Map<string, { user: User }>, userId: string): void {
+  for (const [key, { user }] of entries) if (user.id === userId) entries.delete(key);
 }
 
 export function createFakeAccountApi(): FakeAccountApi {
-  const accountsByEmail = new Map<string, { user: User; password: string }>();
+  const accounts: FakeAccountApi['accounts'] = new Map();
   const sessions: FakeAccountApi['sessions'] = new Map();
 
   function createSession(user: User): Result<Session> {
     const token = createId();
-    sessions.set(token, { user });
+    sessions.set(token, { user, isFresh: true });
     return createSuccess({ token, user });
   }
 
   return {
+    accounts,
     sessions,
     async signUp(credentials) {
-      const email = credentials.email.trim().toLowerCase();
-      if (accountsByEmail.has(email)) {
-        const message = 'That e-mail already has an account. Sign in instead.';
-        return createFailure({ kind: 'rejected', code: 'email_taken', message });
+      const email = normalizeEmail(credentials.email);
+      if (accounts.has(email)) {
+        return rejectRequest('email_taken', 'That e-mail already has an account. Sign in instead.');
       }
       const user = { id: createId(), email };
-      accountsByEmail.set(email, { user, password: credentials.password });
+      accounts.set(email, { user, password: credentials.password });
       return createSession(user);
     },
     async logIn({ email, password }) {
-      const account = accountsByEmail.get(email.trim().toLowerCase());
+      const account = accounts.get(normalizeEmail(email));
       if (account?.password === password) return createSession(account.user);
-      const message = 'That e-mail or password isn’t right.';
-      return createFailure({ kind: 'rejected', code: 'invalid_credentials', message });
+      return rejectRequest('invalid_credentials', 'That e-mail or password isn’t right.');
+    },
+    async signInWithPlatform({ identityToken }) {
+      const account = accounts.get(identityToken) ?? { user: { id: createId(), email: null } };
+      accounts.set(identityToken, account);
+      return createSession(account.user);
     },
     async logOut({ token }) {
       sessions.delete(token);
+      return createSuccess(null);
+    },
+    async requestPasswordReset({ email }) {
+      const account = accounts.get(normalizeEmail(email));
+      if (account) account.resetCode = FAKE_RESET_CODE;
+      return createSuccess(null);
+    },
+    async confirmPasswordReset({ email, code, password }) {
+      const account = accounts.get(normalizeEmail(email));
+      if (account?.resetCode !== code) {
+        return rejectRequest('invalid_credentials', 'That code isn’t right or has expired.');
+      }
+      accounts.set(normalizeEmail(email), { user: account.user, password });
+      deleteUserEntries(sessions, account.user.id);
+      return createSession(account.user);
+    },
+    async getAccount({ token }) {
+      const session = sessions.get(token);
+      if (!session) return createFailure({ kind: 'invalidSession' });
+      return createSuccess({ user: session.user, isSessionFresh: session.isFresh });
+    },
+    async deleteAccount({ token }) {
+      const session = sessions.get(token);
+      if (!session) return createFailure({ kind: 'invalidSession' });
+      if (!session.isFresh) return createFailure({ kind: 'staleSession' });
+      deleteUserEntries(accounts, session.user.id);
+      deleteUserEntries(sessions, session.user.id);
       return createSuccess(null);
     },
   };
