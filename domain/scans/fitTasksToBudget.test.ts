@@ -26,6 +26,19 @@ describe('fitTasksToBudget', () => {
     expect(fitTasksToBudget(buildTasks(Array(30).fill(1)), budget)).toHaveLength(expectedCount);
   });
 
+  it('drops a task that advises an unsafe mixture before it counts toward the budget', () => {
+    const unsafeTask = { title: 'Scrub the grout with bleach', detail: 'Add some vinegar.', estMinutes: 10 };
+
+    expect(fitTasksToBudget([unsafeTask, ...buildTasks([10])], 10)).toMatchObject([{ title: 'Task 1' }]);
+  });
+
+  it.each([
+    ['Wipe the sink with diluted bleach', 'Never mix it with vinegar.'],
+    ['Move the bleach spray and the descaler', 'A high shelf keeps them out of reach.'],
+  ])('keeps the task "%s. %s"', (title, detail) => {
+    expect(fitTasksToBudget([{ title, detail, estMinutes: 2 }], 10)).toHaveLength(1);
+  });
+
   it('drops a blank title before it counts toward the budget', () => {
     const tasks = [{ title: ' ', detail: '', estMinutes: 10 }, ...buildTasks([10])];
 

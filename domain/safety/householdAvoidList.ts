@@ -1,0 +1,15 @@
+import type { Occupant } from '@/types/safety';
+
+/** docs/safety.md lists the source of each entry. */
+const avoidListByOccupant: Record<Occupant, string[]> = {
+  cat: ['essential oils'],
+  dog: ['essential oils'],
+  bird: ['bleach', 'ammonia', 'fragrance'],
+  fish: ['bleach'],
+  youngChild: ['rubbing alcohol', 'essential oils'],
+};
+
+/** Returns the ingredients that the recipe form starts by avoiding. */
+export function getHouseholdAvoidList(occupants: Occupant[]): string[] {
+  return [...new Set(occupants.flatMap((occupant) => avoidListByOccupant[occupant]))];
+}

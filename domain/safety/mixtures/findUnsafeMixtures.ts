@@ -1,0 +1,52 @@
+import { isRinsedBetween, isSealedTogether, removePrewashes, type SubstancePair } from './exceptions';
+import { listTerms, parseAdvice, type Sentence } from './parseAdvice';
+import { mayContain, type Substance } from './substances/substance';
+import { hasCue, isCue, listSubstances, type Term } from './terms';
+import { unsafeMixtures, type UnsafeMixture } from './unsafeMixtures';
+
+function matchesSecond(substance: Substance, { first, second }: UnsafeMixture): boolean {
+  if (second !== 'anyOther') return mayContain(substance, second);
+  return substance.families.some((family) => family !== first && family !== 'water');
+}
+
+function listPairs(mixture: UnsafeMixture, substances: Substance[]): SubstancePair[] {
+  return substances
+    .filter((first) => mayContain(first, mixture.first))
+    .flatMap((first) =>
+      substances
+        .filter((second) => second !== first && matchesSecond(second, mixture))
+        .map((second): SubstancePair => [first, second]),
+    );
+}
+
+/**
+ * Takes every substance in `sentences` and `ingredientTerms` as part of one mixture, unless `sentences`
+ * show the exception that the table allows for a pair.
+ */
+export function findUnsafeMixtures(sentences: Sentence[], ingredientTerms: Term[] = []): UnsafeMixture[] {
+  const mixedTerms = listTerms(removePrewashes(sentences));
+  const substances = listSubstances([...ingredientTerms, ...mixedTerms]);
+  const hasLiquid = substances.some((substance) => substance.isLiquid);
+
+  function isUnsafe(pair: SubstancePair, { exception }: UnsafeMixture): boolean {
+    if (exception === 'rinsedBetween') return !isRinsedBetween(pair, sentences);
+    if (exception === 'notSealed') return hasLiquid && isSealedTogether(pair, sentences);
+    return true;
+  }
+
+  return unsafeMixtures.filter((mixture) =>
+    listPairs(mixture, substances).some((pair) => isUnsafe(pair, mixture)),
+  );
+}
+
+/** Matches "move the bleach spray and the descaler out of reach", where "spray" is a noun. */
+function isAboutStorage({ terms }: Sentence): boolean {
+  return (
+    hasCue(terms, 'storage') && !isCue(terms[0], 'apply') && !hasCue(terms, 'combine', 'wash', 'use', 'seal')
+  );
+}
+
+/** Checks free text that has no ingredient list, such as a task. */
+export function advisesUnsafeMixture(text: string): boolean {
+  return findUnsafeMixtures(parseAdvice(text).filter((sentence) => !isAboutStorage(sentence))).length > 0;
+}

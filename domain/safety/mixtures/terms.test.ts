@@ -1,0 +1,22 @@
+import { cueDefinitions } from './cues';
+import { parseTerms, substances } from './terms';
+
+it('takes the longest known phrase', () => {
+  expect(parseTerms('Lemon oil or lemons').map((term) => term.text)).toEqual(['lemon oil', 'or', 'lemon']);
+});
+
+it('gives each substance name one meaning', () => {
+  const shadowedNames = substances.flatMap((substance) =>
+    substance.names.split(',').filter((name) => parseTerms(name)[0].substance !== substance),
+  );
+
+  expect(shadowedNames).toEqual([]);
+});
+
+it('gives each cue phrase one meaning', () => {
+  const shadowedPhrases = cueDefinitions.flatMap(({ cue, phrases }) =>
+    phrases.split(',').filter((phrase) => parseTerms(phrase)[0].cue !== cue),
+  );
+
+  expect(shadowedPhrases).toEqual([]);
+});

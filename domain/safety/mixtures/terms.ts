@@ -1,0 +1,72 @@
+import { cueDefinitions, type Cue } from './cues';
+import { chemicals } from './substances/chemicals';
+import { pantry } from './substances/pantry';
+import { products } from './substances/products';
+import type { Substance } from './substances/substance';
+import { splitWords } from './words';
+
+/** A substance name, a cue phrase, or any other single word. */
+export interface Term {
+  /** The output of `splitWords`, joined by spaces. */
+  text: string;
+  substance?: Substance;
+  cue?: Cue;
+}
+
+type PhraseIndex = Map<string, { words: string[]; term: Term }[]>;
+
+export const substances = [...chemicals, ...products, ...pantry];
+
+/** Built on first use, to keep it out of the app's start-up. */
+let phrasesByFirstWord: PhraseIndex | undefined;
+
+function buildPhraseIndex(): PhraseIndex {
+  const definitions = [
+    ...substances.map((substance) => ({ phrases: substance.names, substance })),
+    ...cueDefinitions,
+  ];
+  const index: PhraseIndex = new Map();
+  for (const { phrases, ...meaning } of definitions) {
+    for (const words of phrases.split(',').map(splitWords)) {
+      const [firstWord = ''] = words;
+      const phrase = { words, term: { text: words.join(' '), ...meaning } };
+      index.set(firstWord, [...(index.get(firstWord) ?? []), phrase]);
+    }
+  }
+  index.forEach((phrases) => phrases.sort((first, second) => second.words.length - first.words.length));
+  return index;
+}
+
+/** Splits `text` into terms, taking the longest known phrase at each word: "oxygen bleach" is not "bleach". */
+export function parseTerms(text: string): Term[] {
+  phrasesByFirstWord ??= buildPhraseIndex();
+  const words = splitWords(text);
+  const terms: Term[] = [];
+  let index = 0;
+  while (index < words.length) {
+    const firstWord = words[index] ?? '';
+    const match = phrasesByFirstWord
+      .get(firstWord)
+      ?.find((phrase) => phrase.words.every((word, offset) => word === words[index + offset]));
+    terms.push(match?.term ?? { text: firstWord });
+    index += match?.words.length ?? 1;
+  }
+  return terms;
+}
+
+export function isCue(term: Term | undefined, ...cues: Cue[]): boolean {
+  return term?.cue !== undefined && cues.includes(term.cue);
+}
+
+export function hasCue(terms: Term[], ...cues: Cue[]): boolean {
+  return terms.some((term) => isCue(term, ...cues));
+}
+
+export function isInstructionVerb(term: Term | undefined): boolean {
+  return isCue(term, 'combine', 'apply', 'wash', 'use', 'rinse');
+}
+
+/** Returns each substance once. */
+export function listSubstances(terms: Term[]): Substance[] {
+  return [...new Set(terms.flatMap((term) => term.substance ?? []))];
+}

@@ -1,0 +1,62 @@
+import { mayContain, type Family } from '@/domain/safety/mixtures/substances/substance';
+import { listSubstances, parseTerms, type Term } from '@/domain/safety/mixtures/terms';
+import { parseAvoidList } from './parseAvoidList';
+
+/** Names that cover whole families. Any other name covers its synonyms, so "vinegar" allows lemon juice. */
+const familyNames: { names: string; families: Family[] }[] = [
+  { names: 'acid, acidic', families: ['acid'] },
+  {
+    names: 'alcohol, rubbing alcohol, isopropyl alcohol, isopropyl, ethanol, spirits',
+    families: ['alcohol'],
+  },
+  { names: 'ammonia', families: ['ammonia'] },
+  { names: 'bleach, chlorine, chlorine bleach, hypochlorite, clorox', families: ['chlorineBleach'] },
+  { names: 'citrus, lemon, lime, orange, grapefruit', families: ['citrus'] },
+  { names: 'coconut', families: ['coconut'] },
+  { names: 'disinfectant', families: ['disinfectant', 'chlorineBleach'] },
+  { names: 'essential oil', families: ['essentialOil'] },
+  { names: 'fragrance, perfume, scent, scented, unscented', families: ['fragrance'] },
+  { names: 'gluten', families: ['gluten'] },
+  { names: 'harsh, caustic', families: ['chlorineBleach', 'ammonia', 'strongAcid', 'strongAlkali'] },
+  { names: 'nut', families: ['nut'] },
+  { names: 'oil', families: ['oil'] },
+  { names: 'peroxide, hydrogen peroxide, oxygen bleach, percarbonate, oxiclean', families: ['peroxide'] },
+  { names: 'soap, detergent', families: ['soap'] },
+  { names: 'soda', families: ['carbonate'] },
+  { names: 'vinegar', families: ['vinegar'] },
+];
+
+function joinTerms(terms: Term[]): string {
+  return ` ${terms.map((term) => term.text).join(' ')} `;
+}
+
+function listCoveredFamilies(nameTerms: Term[]): Family[] {
+  const nameTexts = new Set(nameTerms.map((term) => term.text));
+  return familyNames
+    .filter(({ names }) =>
+      names
+        .split(',')
+        .flatMap(parseTerms)
+        .some((term) => nameTexts.has(term.text)),
+    )
+    .flatMap(({ families }) => families);
+}
+
+/** Returns the names in `avoid` that `recipeTerms` contain as whole words, as a synonym or by family. */
+export function findAvoidedIngredients(recipeTerms: Term[], avoid: string[]): string[] {
+  const recipeText = joinTerms(recipeTerms.filter((term) => term.cue !== 'neutral'));
+  const recipeSubstances = listSubstances(recipeTerms);
+
+  return parseAvoidList(avoid).filter((name) => {
+    const nameTerms = parseTerms(name);
+    const namedSubstances = listSubstances(nameTerms);
+    const families = listCoveredFamilies(nameTerms);
+    return (
+      recipeText.includes(joinTerms(nameTerms)) ||
+      recipeSubstances.some(
+        (substance) =>
+          namedSubstances.includes(substance) || families.some((family) => mayContain(substance, family)),
+      )
+    );
+  });
+}

@@ -1,0 +1,59 @@
+import { listTerms, parseAdvice, type Sentence } from '@/domain/safety/mixtures/parseAdvice';
+import type { Substance } from '@/domain/safety/mixtures/substances/substance';
+import { hasCue, listSubstances, type Term } from '@/domain/safety/mixtures/terms';
+import { splitWords } from '@/domain/safety/mixtures/words';
+import type { RecipeContent } from '@/types/recipe';
+
+/** What a recipe advises, without the terms that it negates or warns against. */
+export interface ParsedRecipe {
+  title: Sentence[];
+  /** The terms of each ingredient. */
+  ingredients: Term[][];
+  /** The steps, then the tips. */
+  directions: Sentence[];
+  warnings: Sentence[];
+}
+
+const homemadeMarkers = new Set(splitWords('this homemade diy natural finished'));
+const definiteMarkers = new Set(splitWords('the your'));
+
+/** Removes product types that mean the recipe's own result, as in "this drain cleaner keeps for a week". */
+function removeSelfReferences(sentence: Sentence, titleSubstances: Substance[]): Sentence {
+  const isCombining = hasCue(sentence.terms, 'combine');
+  const terms = sentence.terms.filter(({ substance }, index) => {
+    if (!substance?.isProductType) return true;
+    const previousText = sentence.terms[index - 1]?.text ?? '';
+    if (definiteMarkers.has(previousText)) return isCombining && !titleSubstances.includes(substance);
+    return !homemadeMarkers.has(previousText);
+  });
+  return { ...sentence, terms };
+}
+
+function removeProductTypes(sentence: Sentence): Sentence {
+  return { ...sentence, terms: sentence.terms.filter((term) => !term.substance?.isProductType) };
+}
+
+/** Parses each note apart from the name, so that "bleach (toxic)" is not read as a warning. */
+function parseIngredient({ name, amount }: RecipeContent['ingredients'][number]): Term[] {
+  return listTerms([...name.split(/[(,:–—]| - /), amount].flatMap(parseAdvice));
+}
+
+export function parseRecipe(recipe: RecipeContent): ParsedRecipe {
+  const title = parseAdvice(recipe.title);
+  const titleSubstances = listSubstances(listTerms(title));
+
+  function parseParagraphs(paragraphs: string[]): Sentence[] {
+    return paragraphs.flatMap(parseAdvice).map((sentence) => removeSelfReferences(sentence, titleSubstances));
+  }
+
+  return {
+    title: title.map(removeProductTypes),
+    ingredients: recipe.ingredients.map(parseIngredient),
+    directions: parseParagraphs([...recipe.steps, ...recipe.tips]),
+    warnings: parseParagraphs(recipe.warnings),
+  };
+}
+
+export function listRecipeTerms({ title, ingredients, directions, warnings }: ParsedRecipe): Term[] {
+  return [...ingredients.flat(), ...listTerms([...title, ...directions, ...warnings])];
+}
