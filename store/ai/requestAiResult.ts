@@ -7,8 +7,11 @@ import type { AppThunk } from '@/store/types';
 import type { Failure, Result } from '@/types/result';
 import { requestAiConsent } from './requestAiConsent';
 
-/** Other failures are not retried automatically. */
-const maxRetryCountByFailure: Partial<Record<Failure['kind'], number>> = { invalidOutput: 1 };
+/** Each kind has its own count. Other failures are not retried automatically. */
+const maxRetryCountByFailure: Partial<Record<Failure['kind'], number>> = {
+  invalidOutput: 1,
+  unsafeOutput: 2,
+};
 
 interface AiRequest<Output, Value> {
   sendRequest: AuthenticatedRequest<Output>;
@@ -24,10 +27,14 @@ export function requestAiResult<Output, Value>({
   return async (dispatch) => {
     if (!(await dispatch(requestAiConsent()))) return createFailure({ kind: 'cancelled' });
 
-    for (let retryCount = 0; ; retryCount += 1) {
+    const remainingRetryCounts = { ...maxRetryCountByFailure };
+    while (true) {
       const response = await dispatch(sendAuthenticatedRequest(sendRequest));
       const result = response.ok ? checkOutput(response.value) : response;
-      if (result.ok || retryCount >= (maxRetryCountByFailure[result.failure.kind] ?? 0)) return result;
+      if (result.ok) return result;
+      const remainingRetryCount = remainingRetryCounts[result.failure.kind] ?? 0;
+      if (remainingRetryCount === 0) return result;
+      remainingRetryCounts[result.failure.kind] = remainingRetryCount - 1;
     }
   };
 }
