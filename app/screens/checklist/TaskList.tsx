@@ -4,6 +4,7 @@ import { TaskRow } from '@/components/tasks/TaskRow';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { AddRow } from '@/components/ui/AddRow';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ReorderableList } from '@/components/ui/ReorderableList';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useToggleTask } from '@/hooks/useToggleTask';
@@ -40,7 +41,13 @@ export function TaskList({ checklist }: { checklist: ChecklistWithTasks }): Reac
         header={<ChecklistHero checklist={checklist} />}
         lastRow={<AddRow label="Add a task" onPress={() => setIsAdding(true)} />}
         footer={
-          checklist.tasks.length > 0 && (
+          checklist.tasks.length === 0 ? (
+            <EmptyState
+              illustration="checklist"
+              title="Start with one small thing"
+              message="Add a task you could finish in a few minutes."
+            />
+          ) : (
             <ButtonRow>
               <ShareAssignedButton checklist={checklist} />
               <SaveAsRoutineButton checklist={checklist} variant="secondary" isCompact />

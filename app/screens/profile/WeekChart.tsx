@@ -25,6 +25,7 @@ export function WeekChart(): ReactNode {
 
   const dailyMinutes = Object.values(minutesByDate ?? {});
   const totalMinutes = dailyMinutes.reduce((sum, minutes) => sum + minutes, 0);
+  const isEmpty = minutesByDate !== undefined && totalMinutes === 0;
   const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...dailyMinutes);
 
   return (
@@ -33,12 +34,13 @@ export function WeekChart(): ReactNode {
         <Text role="heading" variant="rowTitle">
           This week
         </Text>
-        {minutesByDate && (
+        {totalMinutes > 0 && (
           <Text variant="caption" color="textMuted">
-            {totalMinutes > 0 ? `about ${totalMinutes} min` : 'a fresh start'}
+            about {totalMinutes} min
           </Text>
         )}
       </View>
+      {isEmpty && <Text color="textMuted">Each task you tick adds its minutes here.</Text>}
       <View style={styles.chart}>
         {dates.map((date) => {
           const minutes = minutesByDate?.[date] ?? 0;
@@ -46,7 +48,7 @@ export function WeekChart(): ReactNode {
           const label = `${formatDate(date, 'EEEE')}: ${formatCount(minutes, 'minute')}`;
           return (
             <View key={date} accessible role="img" aria-label={label} style={styles.column}>
-              <View style={styles.track}>
+              <View style={!isEmpty && styles.track}>
                 <View style={[styles.bar, minutes > 0 && styles.filled, { height }]} />
               </View>
               <Text variant="caption" color={date === today ? 'primary' : 'textMuted'} isCentered>

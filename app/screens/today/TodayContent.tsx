@@ -41,7 +41,6 @@ export function TodayContent({ checklists, earlierCount }: TodayChecklists): Rea
         upNextTask && <UpNextCard task={upNextTask} />
       )}
       <TodayPlan />
-      {!justCompleted && !upNextTask && <StartPrompts />}
 
       {openChecklists.length > 0 && <SectionHeading title="Open tasks" />}
       {openChecklists.map((checklist) => (
@@ -75,6 +74,7 @@ export function TodayContent({ checklists, earlierCount }: TodayChecklists): Rea
         </>
       )}
 
+      {!justCompleted && !upNextTask && <StartPrompts />}
       <NewChecklistButton />
     </>
   );
