@@ -63,7 +63,7 @@ export const ACIDS: IngredientGroup[] = [
       {
         minPercent: 10,
         ...CAUTION_FOR_BOTH,
-        reason: 'Stronger than kitchen vinegar. It irritates eyes and skin.',
+        reason: 'This may be stronger than kitchen vinegar, and can irritate eyes and skin.',
       },
       {
         minPercent: 25,

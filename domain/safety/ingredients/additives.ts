@@ -60,6 +60,7 @@ export const ADDITIVES: IngredientGroup[] = [
       'surfactant|surfactants|anionic|nonionic|amphoteric|cleaning agent|cleaning agents|wetting agent',
       'preservative|preservatives|disinfectants',
       'solvent|solvents',
+      'proprietary blend|proprietary formula',
       'chelating agent|chelating agents|chelant|chelator|water softener|builder|builders',
       'thickener|stabilizer|emulsifier|ph adjuster|viscosity modifier|processing aid|processing aids',
     ],

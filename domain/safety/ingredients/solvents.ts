@@ -67,7 +67,7 @@ export const SOLVENTS: IngredientGroup[] = [
       'butoxyethanol|butyloxyethanol|ethanol, butoxy|butyl cellosolve|butyl glycol|111-76-2',
       'ethylene glycol monobutyl ether|ethylene glycol butyl ether',
       'hexoxyethanol|hexyloxyethanol|ethanol, hexyloxy|112-25-4',
-      'ethylene glycol monohexyl ether|ethylene glycol hexyl ether',
+      'ethylene glycol monohexyl ether|ethylene glycol hexyl ether|monohexyl ether|monoethyl ether',
       'butoxydiglycol|butyl diglycol|butoxyethoxy ethanol|112-34-5',
       'ethoxydiglycol|ethoxyethoxy ethanol|111-90-0',
       'diethylene glycol|111-46-6',

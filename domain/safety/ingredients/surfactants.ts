@@ -27,6 +27,7 @@ export const SURFACTANTS: IngredientGroup[] = [
       'methyl ester sulfonate|sulfolaurate|sulfoacetate|sulfosuccinate',
       'alcohol ethoxylate|alcohol ethoxylates|alcohols ethoxylate|alcohol ethoxylated|68439-46-3',
       'ethoxylated alcohol|ethoxylated alcohols|alcohols, ethoxylated|alcohols, branched, ethoxylated',
+      'alcohols ethoxylated|alcohols branched ethoxylated|alcohols ethoxylates',
       'alcohol alkoxylate|alkoxylated alcohol|alcohols, secondary, ethoxylated|propylheptyl ether',
       'laureth|*eth|*yl ethoxylate|*anol ethoxylated|*yl alcohol ethoxylate|*yl alcohol ethoxylated',
       'lauramine oxide|*amine oxide|dimethyl amine oxide|amine oxide|1643-20-5|3332-27-2|61788-90-7',
@@ -39,6 +40,7 @@ export const SURFACTANTS: IngredientGroup[] = [
     source: SOURCES.epaSaferChemicals,
     rows: [
       'decyl glucoside|glucoside|*glucoside|polyglucoside|polyglycoside|oligoglucoside|68515-73-1|110615-47-9',
+      'alkyl glycosides|glucosides|glucopyranose, oligomeric',
       'cocamidopropyl betaine|betaine|*betaine|61789-40-0',
       'cocamidopropyl hydroxysultaine|hydroxysultaine|68139-30-0',
       'disodium cocoamphodiacetate|*amphodiacetate|*amphoacetate|*iminodipropionate',

@@ -1,14 +1,17 @@
 import { isSafeForBoth } from '@/domain/safety/ratings';
 import type { LabelFinding } from '@/types/safety';
 
-import { isWater } from './collectIngredients';
 import { getPrintedName } from './getPrintedName';
 import type { IngredientList, ParsedText } from './parseLabelText';
+import { hasPercentageBands } from './percentages';
 import { removeDuplicates } from './removeDuplicates';
-import { isFullyRecognized, type Item } from './splitItems';
+import { isFullyRecognized, isWater, type Item } from './splitItems';
 
-const PERCENTAGE_BAND =
-  /(?:[<≤‹]|less\sthan|under|below)\s?(?:5|15|30)\s?%|\b(?:5\s?%?\s?(?:-|to)\s?15|15\s?%?\s?(?:-|to)\s?30)\s?%|(?:[>≥]|more\sthan|over)\s?30\s?%|\b30\s?%\s?(?:\+|(?:and|or)\s(?:more|over))/i;
+const FOREIGN_HEADING = /ingrédients|ingredientes|inhaltsstoffe/i;
+const FOREIGN_WORD =
+  /[\u00df-\u00f6\u00f8-\u1fff\u3040-\ud7ff]|\b(?:de|des|les|avec|und|mit|der|von|con|di|het|och) /gi;
+/** One match can be a name, such as "Müller". */
+const MIN_FOREIGN_WORD_COUNT = 2;
 
 const MISSING_LIST: LabelFinding = {
   title: 'No ingredient list',
@@ -25,9 +28,14 @@ const BANDED_LIST: LabelFinding = {
   reason: 'A list in percentage bands doesn’t have to name acids or alkalis, so we can’t call it safe.',
   rating: 'caution',
 };
+const FOREIGN_LANGUAGE: LabelFinding = {
+  title: 'Not all in English',
+  reason: 'We may have missed ingredients or warnings in another language, so we can’t call it safe.',
+  rating: 'caution',
+};
 const UNKNOWN_INGREDIENTS: LabelFinding = {
   title: 'Not everything was recognised',
-  reason: 'Part of the list may be misread, in another language or new to us, so we can’t call it safe.',
+  reason: 'Part of the list may be misread or new to us, so we can’t call it safe.',
   rating: 'caution',
 };
 
@@ -36,8 +44,13 @@ function isUnknown(item: Item): boolean {
   return item.mentions.every(({ value }) => isSafeForBoth(value.group)) && !isFullyRecognized(item);
 }
 
+function hasForeignText(text: string): boolean {
+  return FOREIGN_HEADING.test(text) || (text.match(FOREIGN_WORD) ?? []).length >= MIN_FOREIGN_WORD_COUNT;
+}
+
 function findListGap(text: string, lists: IngredientList[]): LabelFinding | null {
-  if (PERCENTAGE_BAND.test(text)) return BANDED_LIST;
+  if (hasForeignText(text)) return FOREIGN_LANGUAGE;
+  if (hasPercentageBands(text)) return BANDED_LIST;
   if (lists.every(({ items }) => items.length === 0)) return MISSING_LIST;
   // "Contains" usually introduces the hazardous components only, and those never include water.
   const isPartial =

@@ -29,5 +29,7 @@ export function findMisspelledIngredient(tokens: Token[]): IngredientEntry | und
     )
     .flatMap(({ phrases, value }) => getPhraseKeys(phrases).map((key) => ({ key, entry: value })))
     .filter(({ key }) => /^[a-z]/.test(key));
-  return candidates.find(({ key }) => isWithinOneEdit(key, itemKey))?.entry;
+  const matches = candidates.filter(({ key }) => isWithinOneEdit(key, itemKey));
+  // A correctly spelled name without a mention was negated, and must stay out.
+  return matches.some(({ key }) => key === itemKey) ? undefined : matches[0]?.entry;
 }

@@ -26,7 +26,7 @@ const WARNING_STATEMENTS: (LabelFinding & { phrases: string[] })[] = [
     reason: 'The label warns that it can be toxic or fatal.',
     phrases: [
       'poison|☠|extreme danger|may be fatal|fatal if|fatal in contact|toxic if|toxic in contact|toxic by',
-      'lung damage|aspiration hazard|h300|h301|h304|h310|h311|h330|h331|h370',
+      'harmful or fatal if|lung damage|aspiration hazard|h300|h301|h304|h310|h311|h330|h331|h370',
     ],
   },
   {

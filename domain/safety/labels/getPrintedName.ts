@@ -7,8 +7,8 @@ const CONTEXT_LENGTH = 24;
 
 const LEADING_LOCANTS =
   /(?:\bc\.i\. |\bc\d+(?:-c?\d+)?[- ]|(?:\(\w{1,2}\)-|\b(?:\d{1,2}[a-z]?'?|[a-z])[,-])+[([]?)$/i;
-const TRAILING_NUMBER = /^(?:-|\.? )\d+(?:[/:]\d+)?[a-z]{0,2}(?= ?(?:[,;.](?!\d)|[•\n)]|$))/i;
-const TRAILING_CAS_NUMBER = new RegExp(` \\(?(?:cas\\D{0,8})?${CAS_NUMBER.source}.*`, 'i');
+const TRAILING_NUMBER = /^(?:-|\.? )\d+(?:[/:]\d+)?[a-z]{0,2}(?= ?(?:[,;.](?!\d)|[•|\n)]|$))/i;
+const TRAILING_CAS_NUMBER = new RegExp(` \\(?(?:(?:cas\\D{0,8})?${CAS_NUMBER.source}|proprietary$).*`, 'i');
 
 function balanceParentheses(name: string): string {
   const unclosedCount = name.split('(').length - name.split(')').length;

@@ -3,23 +3,28 @@ import type { TextRange } from './tokenizeLabel';
 /** Bounds the text that one negation is searched in, which keeps the total time linear. */
 const MAX_SCOPE_LENGTH = 200;
 
-const WORD_NEGATION =
-  /\b[a-z]+(?:-\n?| )(?:free\b(?! (?:of|from|available)\b)|alternative|substitute)|\b(?:non[- ]|(?<![\d.,])0 ?% )[a-z]+|\b(?:may|can|will|not) bleach\b/gi;
-const CLAUSE_NEGATION = new RegExp(
-  [
-    /\bfree\s(?:of|from)\b:?/,
-    /\b(?:contains?|has|with)\sno\b:?/,
-    /(?:\bnot|n['’]t|\bnever)\s(?:contains?|include|made\swith|an?)\b:?/,
-    /(?:\bnot|n['’]t|\bnever|\bavoid|\bif|\bwhen)\s(?:be\s)?(?:mix|combin)[a-z]*/,
-    /(?:\bnot|n['’]t|\bnever)\s(?:be\s)?used?\s(?:[a-z]+\s){0,4}?(?:with|after)\b/,
-    /\b(?:incompatible|reacts?|contact)\swith\b/,
-    /\b(?:without|unlike|instead\sof|alternative\sto|may\srelease|releases|liberates)\b/,
-    /(?<!\bcas[- ])\bno(?= [a-z])/,
-  ]
-    .map((pattern) => pattern.source)
-    .join('|'),
-  'gi',
-);
+function joinPatterns(patterns: RegExp[]): RegExp {
+  return new RegExp(patterns.map((pattern) => pattern.source).join('|'), 'gi');
+}
+
+/** Negations that apply to the words that they match. */
+const WORD_NEGATION = joinPatterns([
+  /\b(?:[a-z]+-,? ){0,5}(?:(?:[a-z]+ )?(?:and|&) )?[a-z]+(?:-\n?| )free\b(?! (?:of|from|available)\b)/,
+  /\b[a-z]+ (?:alternative|substitute)/,
+  /\b(?:non[- ]|(?<![\d.,])0 ?% )[a-z]+/,
+  /\b(?:may|can|will|not) bleach\b/,
+]);
+/** Negations that apply to the words after them. */
+const CLAUSE_NEGATION = joinPatterns([
+  /\bfree\s(?:of|from)\b:?/,
+  /\b(?:contains?|has|with)\sno\b:?/,
+  /(?:\bnot|n['’]t|\bnever)\s(?:contains?|include|made\swith|an?)\b:?/,
+  /(?:\bnot|n['’]t|\bnever|\bavoid|\bif|\bwhen)\s(?:be\s)?(?:mix|combin)[a-z]*/,
+  /(?:\bnot|n['’]t|\bnever)\s(?:be\s)?used?\s(?:[a-z]+\s){0,4}?(?:with|after)\b/,
+  /\b(?:incompatible|reacts?|contact)\swith\b(?!\s(?:eyes|skin))/,
+  /\b(?:without|unlike|instead\sof|alternative\sto|may\srelease|releases|liberates)\b/,
+  /(?<!\bcas[- ])\bno(?= (?!splash|drip|rinse|scrub|streak)[a-z])/,
+]);
 const SENTENCE_END =
   /[.!?](?:\s|$)|:|\n ?\n|\b(?:but|just|only|ingredients?|(?<!(?:that|which)\s)contains|made\swith)\b/i;
 /** A capitalized line starts a new statement unless the previous line is visibly unfinished. */
@@ -29,6 +34,8 @@ const UNOPENED_PARENTHESIS = /^[^()]*(?=\))/;
 const ALTERNATIVES = /^[^]*\bn?or\b[^,;•]*/i;
 const FIRST_ITEM = /^[^,;•]*/;
 const OPEN_LIST = /[,;•][^,;•.!?\n]*$/;
+const CONCENTRATION = /^ ?\(?(?:0\.|[1-9])[\d.]* ?%/;
+const MAX_CONCENTRATION_LENGTH = 10;
 
 function truncateAt(text: string, pattern: RegExp): string {
   const index = text.search(pattern);
@@ -60,5 +67,9 @@ export function removeNegatedMatches<Match extends TextRange>(text: string, matc
     const end = start + phrase.length;
     negationMask.fill(1, end, end + getScopeLength(text, { start, end }));
   }
-  return matches.filter((match) => negationMask[match.end - 1] === 0);
+  // A name with a concentration is an ingredient, even where OCR lost the end of the previous sentence.
+  return matches.filter(
+    ({ end }) =>
+      negationMask[end - 1] === 0 || CONCENTRATION.test(text.slice(end, end + MAX_CONCENTRATION_LENGTH)),
+  );
 }

@@ -12,7 +12,17 @@ export type MentionsByToken = Map<Token, IngredientMention>;
 
 /** The later parts of an inverted name, as in "Fatty acids, C12-18, methyl esters, sodium salts". */
 const NAME_CONTINUATION =
-  /^(?:reaction products|(?:co)?polymers? with|telomer|compds|hydrotreated)|^(?:(?:eth|prop)oxylated|sulfonated|branched|homopolymer|chlorides|oxides|sweet|coco)$|(?:salts|ium salt|esters?|derivs|derivatives|yl)$/i;
+  /^(?:reaction products|(?:co)?polymers? with|telomer|compds|hydrotreated)|^(?:(?:eth|prop)oxylated|sulfonated|branched|homopolymer|chlorides|oxides|sweet|coco|light|heavy)$|(?:salts|ium salt|esters?|derivs|derivatives|yl)$/i;
+
+/** Claims, strengths and table headings that sit among ingredients. */
+const ANNOTATION = new RegExp(
+  [
+    '^(?:biodegradable|hypoallergenic|vegan|unscented|non-?toxic|[a-z]+[- ]free|no [a-z]+)$',
+    '^(?:acidity|solution|usp|food grade|also|and)$',
+    '^(?:components? |common name and synonyms )?cas\\b\\D*$',
+  ].join('|'),
+  'i',
+);
 
 function appendItem(item: Item, nextItem: Item): void {
   item.end = nextItem.end;
@@ -61,17 +71,25 @@ export function splitItems(text: string, tokens: Token[], mentionsByToken: Menti
   const items = joinItems(unwrappedItems, (_, { start, end }) =>
     NAME_CONTINUATION.test(text.slice(start, end)),
   );
-  return items.filter((item) => !item.tokens.every(isFiller));
+  return items.filter(
+    ({ start, end, mentions }) => mentions.length > 0 || !ANNOTATION.test(text.slice(start, end)),
+  );
 }
 
 /** Returns true when the table accounts for every word of `item`. */
 export function isFullyRecognized(item: Item): boolean {
   const matchedTokens = new Set(item.mentions.flatMap((mention) => mention.tokens));
+  // In "water and plant extract" the words after the conjunction are an ingredient of their own.
+  const conjunctionIndex = item.tokens.findLastIndex(({ key }) => key === 'and' || key === 'with');
   return (
-    matchedTokens.size > 0 &&
+    item.tokens.slice(conjunctionIndex + 1).some((token) => matchedTokens.has(token)) &&
     item.tokens.every(
       (token) =>
         matchedTokens.has(token) || isModifier(token) || isFiller(token) || CAS_NUMBER.test(token.key),
     )
   );
+}
+
+export function isWater({ mentions }: Item): boolean {
+  return mentions.length > 0 && mentions.every(({ value }) => value.group.family === 'water');
 }

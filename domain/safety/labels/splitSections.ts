@@ -29,8 +29,8 @@ const matchMarkers = createPhraseMatcher<SectionKind>(() => [
       'danger|warning|warnings|caution|signal word|hazard|hazards|precautionary|precautions|first aid|causes',
       'harmful|may|keep|do not|never|avoid|if|in case|call|wear|wash|rinse|remove|continue|immediately',
       'directions|instructions|how to|to use|use|for|apply|spray|wipe|shake|store|storage|dispose|recycle',
-      'made in|manufactured|distributed|net|epa|questions|visit|www|kills|safe|the|this|our|we|you|it',
-      'no|not|free of|free from|does not|contains no|contains gas|fragrance free|biodegradable|non toxic',
+      'made in|manufactured|distributed|net|epa|questions|visit|www|kills|safe for|safe on|the|this|our|we|you|it',
+      'no|not|free of|free from|does not|contains no|contains gas',
     ].join('|'),
   },
 ]);

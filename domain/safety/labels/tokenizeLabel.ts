@@ -26,8 +26,10 @@ const WORD = new RegExp(`${CAS_NUMBER.source}|[\\da-zA-Z\\u00c0-\\u1fff\\u2620\\
 const LOCANT = /^(?:c?\d+(?:[a-z]|eo|ml|oz)?|[a-z])$/i;
 const ABBREVIATION = /^(?:no|denat|derivs|compds?|alc|unsatd|reg|wt)$/i;
 const SENTENCE_END = /(?<![a-z]\.[a-z])[.!?](?=\s|$)|\n ?\n/i;
-const ITEM_SEPARATOR = /^,|,(?![\dn])|[;:•|]/i;
+const ITEM_SEPARATOR = /^,|,(?![\dn])|[;:•|]| [&+] /i;
 const LINE_SEPARATOR = /\n|(?<![\d%]) [-*/] /;
+const LINE_END_HYPHEN =
+  /(?<=[a-z]{2})- ?\n ?(?!free\b)(?=[a-z]{2})|(?<=[A-Z]{2})- ?\n ?(?!FREE\b)(?=[A-Z]{2})/g;
 const FUNCTION_COLUMN_HEADING = /\bcas\b.{0,20}\b(?:function|purpose) ?\n/i;
 const FUNCTION_COLUMN = new RegExp(`(${CAS_NUMBER.source})(?: [a-z]+){1,4} ?$`, 'gim');
 
@@ -62,7 +64,7 @@ function cleanText(rawText: string): string {
     .replace(/[·∙‣\u25a0-\u25ff]/g, '•')
     .replace(/\.{2,}/g, ' ')
     .replace(/[^\S\n]+/g, ' ')
-    .replace(/([a-z]{2})- ?\n ?(?!free\b)(?=[a-z]{2})/gi, '$1');
+    .replace(LINE_END_HYPHEN, '');
   // A table's function column ("Bleach", "Fragrance") would read as further ingredients.
   return FUNCTION_COLUMN_HEADING.test(text) ? text.replace(FUNCTION_COLUMN, '$1') : text;
 }

@@ -18,10 +18,9 @@ const MODIFIER = createWordPattern([
 
 /** Words in an ingredient list that name no substance. */
 const FILLER = createWordPattern([
-  'and|or|of|from|with|as|to|than|less|more|but|over|including|also',
+  'and|or|of|from|with|as|to|including|cas|no',
   'purified|distilled|deionized|demineralized|filtered|pure|organic|natural|naturally|certified|food|grade|usp',
   'plant|mineral|based|derived|powder|solution|diluted|acidity',
-  'cas|no|number|weight|wt|percent|function|purpose|trade|secret|hazardous|yes|components?|common|name|synonyms',
 ]);
 
 function createWordPattern(alternatives: string[]): RegExp {
