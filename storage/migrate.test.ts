@@ -1,6 +1,9 @@
-import { createTestConnection } from '@/testing/database';
+import { createTestConnection, createTestDatabase } from '@/testing/database';
+import { insertRoutine, listOccurrences } from '@/testing/routines';
+import { getChecklist } from './checklistQueries';
 import { migrateDatabase, migrations } from './migrate';
 import journal from './migrations/meta/_journal.json';
+import { getScore } from './points';
 
 const LIST_TABLES = 'SELECT name FROM sqlite_master ORDER BY name';
 
@@ -33,5 +36,48 @@ describe('migrateDatabase', () => {
     await connection.execute('PRAGMA user_version = 99');
 
     await expect(migrateDatabase(connection)).rejects.toThrow('version 99 is newer');
+  });
+});
+
+describe('a database of the first version', () => {
+  const insertStatements = [
+    "INSERT INTO members VALUES ('member', 'Sam')",
+    "INSERT INTO rooms VALUES ('room', 'Kitchen', 1)",
+    "INSERT INTO room_scans VALUES ('scan', 'room', 10, 'photo.jpg', 'done', NULL, 0, 1)",
+    "INSERT INTO checklists VALUES ('checklist', 'scan', 'scan', 'room', 'Kitchen', 1, NULL, '2027-01-11')",
+    "INSERT INTO tasks VALUES ('task', 'checklist', 0, 'Sweep', '', 3, 'member', 1, 2)",
+    "INSERT INTO points_events VALUES ('event', 'task', 5, 'task', 3, '2027-01-11', 2)",
+  ];
+
+  async function openFirstVersionDatabase() {
+    const connection = createTestConnection();
+    await migrateDatabase(connection, migrations.slice(0, 1));
+    for (const statement of insertStatements) await connection.execute(statement);
+    return createTestDatabase(connection);
+  }
+
+  it('keeps its checklists with their room, photo and tasks', async () => {
+    const database = await openFirstVersionDatabase();
+
+    expect(await getChecklist(database, 'checklist')).toMatchObject({
+      title: 'Kitchen',
+      roomId: 'room',
+      photoUri: 'photo.jpg',
+      tasks: [{ title: 'Sweep', memberId: 'member', done: true }],
+    });
+  });
+
+  it('keeps its score', async () => {
+    const database = await openFirstVersionDatabase();
+
+    expect(await getScore(database, '2027-01-11')).toMatchObject({ totalPoints: 5, currentStreak: 1 });
+  });
+
+  it('stores routines', async () => {
+    const database = await openFirstVersionDatabase();
+
+    await insertRoutine(database, { repeatDays: [1] });
+
+    expect(await listOccurrences(database, '2027-01-11')).toHaveLength(1);
   });
 });

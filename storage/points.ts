@@ -3,6 +3,7 @@ import { POINTS_BY_KIND, type PointsKind } from '@/domain/points/points';
 import { getStreaks, type Streaks } from '@/domain/points/streak';
 import type { IsoDate, LogicalTime } from '@/types/calendar';
 import type { Database } from './database';
+import { listPauses } from './pauses';
 import { requireRow } from './rows';
 import { pointsEvents } from './schema';
 
@@ -46,6 +47,6 @@ async function listActiveDates(database: Database): Promise<IsoDate[]> {
 export async function getScore(database: Database, today: IsoDate): Promise<Score> {
   return {
     totalPoints: await getTotalPoints(database),
-    ...getStreaks(await listActiveDates(database), today),
+    ...getStreaks(await listActiveDates(database), today, await listPauses(database)),
   };
 }

@@ -7,7 +7,7 @@ export const scoreApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     getScore: build.query<Score, IsoDate>({
       queryFn: createQueryFn(getScore),
-      providesTags: ['Score'],
+      providesTags: ['Score', 'Pause'],
     }),
   }),
 });

@@ -1,4 +1,4 @@
-import type { IsoDate } from './calendar';
+import type { IsoDate, Timestamp } from './calendar';
 import type { ChecklistWithTasks } from './checklist';
 import type { Pause } from './pause';
 import type { Routine, RoutineSkip } from './routine';
@@ -29,19 +29,36 @@ export interface PlanRecords {
   checklists: ChecklistWithTasks[];
 }
 
-export interface RoutineOccurrence extends PlanEntry {
-  kind: 'routine';
-  routine: Routine;
-  /** The checklist of that date's run; null until the routine is started. */
-  checklist: ChecklistWithTasks | null;
-  /** True when the routine's repeat rule puts it on this date. */
+interface OccurrenceBase extends PlanEntry {
+  /** True when a plan entry is stored for this date. */
+  hasEntry: boolean;
+  /** True when a routine's repeat rule puts it on this date. */
   isRepeat: boolean;
 }
 
-export interface ChecklistOccurrence extends PlanEntry {
+interface RoutineOccurrence extends OccurrenceBase {
+  kind: 'routine';
+  routine: Routine;
+  /** The checklist of this date's run; null until the routine is started. */
+  checklist: ChecklistWithTasks | null;
+}
+
+interface ChecklistOccurrence extends OccurrenceBase {
   kind: 'checklist';
+  routine: null;
   checklist: ChecklistWithTasks;
 }
 
 /** One item of the plan, whether it is stored as an entry or follows from a repeat rule. */
 export type Occurrence = RoutineOccurrence | ChecklistOccurrence;
+
+/** A local notification. */
+export interface Reminder {
+  /** The same for the same `timestamp` and `routineId`. */
+  id: string;
+  timestamp: Timestamp;
+  title: string;
+  body: string;
+  /** The routine that a tap opens; null when the reminder is not about exactly one. */
+  routineId: string | null;
+}

@@ -6,7 +6,7 @@ export interface RepeatRule {
   repeatDays: Weekday[];
   /** 1 repeats every week, 2 every second week, and so on. */
   intervalWeeks: number;
-  /** The first day of the first seven-day period in which the routine repeats. */
+  /** The routine does not repeat before this date, and `intervalWeeks` counts from its week. */
   startDate: IsoDate;
 }
 
@@ -15,6 +15,10 @@ export interface RoutineContent extends RepeatRule {
   reminderTime: TimeOfDay | null;
   tasks: TaskContent[];
 }
+
+/** The initial values of a routine that is not saved yet. */
+export type RoutineDraft = Pick<RoutineContent, 'name' | 'tasks'> &
+  Partial<Omit<RoutineContent, 'startDate'>>;
 
 export interface Routine extends RoutineContent {
   id: string;

@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
@@ -11,7 +10,7 @@ export function toIsoDate(date: Date): IsoDate {
 }
 
 export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
-  return toIsoDate(addDays(parseISO(date), dayCount));
+  return new Date((getEpochDay(date) + dayCount) * DAY_MS).toISOString().slice(0, 'yyyy-MM-dd'.length);
 }
 
 /** Returns the days since 1970-01-01. A date-only string parses as UTC, so the time zone has no effect. */
