@@ -1,6 +1,47 @@
+import { format } from 'date-fns/format';
 import type { DevControls } from '@/dev/devControls';
-import type { Notifier } from '@/services/device/notifier';
+import type { Notifier, PermissionStatus, TapListener } from '@/services/device/notifier';
+import type { Reminder } from '@/types/plan';
 
-export function createFakeNotifier(_controls: DevControls): Notifier {
-  return {};
+interface FakeNotifier extends Notifier {
+  /** Simulates a tap. With no listener yet, it is the tap that launches the app. */
+  tapNotification: TapListener;
+}
+
+export function createFakeNotifier(controls: DevControls): FakeNotifier {
+  let reminders: Reminder[] = [];
+  let tapListener: TapListener | null = null;
+  const pendingTaps: Reminder['routineId'][] = [];
+
+  function setReminders(values: Reminder[]): void {
+    reminders = [...values].sort((first, second) => first.timestamp - second.timestamp);
+    controls.scheduledReminders = reminders.map(
+      ({ timestamp, title }) => `${format(timestamp, 'yyyy-MM-dd HH:mm')} ${title}`,
+    );
+  }
+
+  async function getPermissionStatus(): Promise<PermissionStatus> {
+    return controls.notifications === 'allowed' ? 'granted' : 'denied';
+  }
+
+  return {
+    getPermissionStatus,
+    requestPermission: getPermissionStatus,
+    listScheduledNotifications: async () => reminders,
+    scheduleNotification: async (reminder) =>
+      setReminders([...reminders.filter(({ id }) => id !== reminder.id), reminder]),
+    cancelNotification: async (id) => setReminders(reminders.filter((reminder) => reminder.id !== id)),
+    clearNotifications: async () => setReminders([]),
+    addTapListener(listener) {
+      tapListener = listener;
+      for (const routineId of pendingTaps.splice(0)) listener(routineId);
+      return () => {
+        tapListener = null;
+      };
+    },
+    tapNotification(routineId) {
+      if (tapListener) tapListener(routineId);
+      else pendingTaps.push(routineId);
+    },
+  };
 }

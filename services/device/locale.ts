@@ -1,8 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { MONDAY, WEEKDAYS } from '@/domain/calendar/week';
 import type { Weekday } from '@/types/calendar';
-
-const WEEKDAYS: Weekday[] = [0, 1, 2, 3, 4, 5, 6];
-const MONDAY: Weekday = 1;
 
 export interface Locale {
   /** An ISO 3166-1 alpha-2 code, such as GB. */
