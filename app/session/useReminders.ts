@@ -1,1 +1,46 @@
-export function useReminders(): void {}
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useOpenRoutine } from '@/components/plan/useOpenRoutine';
+import { useUpcomingPlan } from '@/components/plan/useUpcomingPlan';
+import { useServices } from '@/context/ServicesContext';
+import { useForegroundEffect } from '@/hooks/useForegroundEffect';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useGetNotificationPermissionQuery } from '@/store/reminders/permission';
+import { rebuildReminders } from '@/store/reminders/rebuildReminders';
+
+/** Rebuilds the schedule at launch, after each change and when the app returns to the foreground. */
+function useReminderSchedule(): void {
+  const dispatch = useAppDispatch();
+  const remindersOn = useAppSelector((state) => state.settings.remindersOn);
+  const { data: permission, refetch: refetchPermission } = useGetNotificationPermissionQuery();
+  const { data: records } = useUpcomingPlan();
+
+  useEffect(() => {
+    if (records) void dispatch(rebuildReminders(records));
+  }, [dispatch, records, remindersOn, permission]);
+
+  // The permission and the time zone can change while the app is in the background.
+  useForegroundEffect(() => {
+    void refetchPermission();
+    if (records) void dispatch(rebuildReminders(records));
+  });
+}
+
+/** Opens the routine of a tapped reminder, or Today when the reminder is not about one routine. */
+function useReminderTaps(): void {
+  const navigation = useNavigation();
+  const { notifier } = useServices();
+  const openRoutine = useOpenRoutine();
+
+  const handleTap = useEffectEvent((routineId: string | null) => {
+    if (routineId) void openRoutine(routineId);
+    else navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+  });
+
+  useEffect(() => notifier.addTapListener((routineId) => handleTap(routineId)), [notifier]);
+}
+
+export function useReminders(): void {
+  useReminderSchedule();
+  useReminderTaps();
+}

@@ -1,0 +1,15 @@
+import { getReminderRange } from '@/domain/routines/reminders';
+import { useToday } from '@/hooks/useToday';
+import { useGetPlanRecordsQuery } from '@/store/plan/planEndpoints';
+import type { PlanRecords } from '@/types/plan';
+
+interface UpcomingPlanQuery {
+  data?: PlanRecords;
+  isError: boolean;
+  refetch: () => unknown;
+}
+
+/** Queries the plan from today on. Today, Routines and reminders share it, so that a change costs one query. */
+export function useUpcomingPlan(): UpcomingPlanQuery {
+  return useGetPlanRecordsQuery(getReminderRange(useToday()));
+}
