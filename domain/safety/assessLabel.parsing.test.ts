@@ -10,6 +10,7 @@ describe('ingredient names', () => {
     ['a soft hyphen', 'Water, sodium hypo\u00adchlorite', 'sodium hypochlorite'],
     ['a line wrap', 'Water, sodium\r\nhydroxide, glycerin', 'sodium hydroxide'],
     ['a stray space', 'Water, sodium hypo chlorite', 'sodium hypo chlorite'],
+    ['spaced letters', 'Water, L Y E', 'LYE'],
     ['a missing space', 'Water,sodiumhydroxide', 'sodiumhydroxide'],
     ['missing separators', 'water glycerin sodium hypochlorite salt', 'sodium hypochlorite'],
     ['digits for letters', 'WATER, S0D1UM HYDR0XIDE', 'S0D1UM HYDR0XIDE'],

@@ -38,7 +38,7 @@ describe('the conditions for Safe', () => {
     ['Water, dimethyl sulfate', 'dimethyl sulfate'],
     ['Water, glycerin, 143-33-9', '143-33-9'],
     ['Water, glycerin, trade secret', 'trade secret'],
-    ['Water and plant extract', 'Water and plant extract'],
+    ['Water and mineral salts', 'Water and mineral salts'],
     ['Water, glycerin, щёлочь', 'щёлочь'],
     ['Ingredients: water, glycerin. This product also contains zorbaline.', 'zorbaline'],
   ])('rates %j Caution and names the unknown ingredient', (labelText, unknownIngredient) => {
@@ -63,6 +63,9 @@ describe('the conditions for Safe', () => {
   it.each([
     ['Sparkling results every time. Spray and wipe with water.', 'No ingredient list'],
     ['Active ingredient: citric acid 2%. Other ingredients: 98%', 'The list may be incomplete'],
+    ['Citric acid 5%', 'The list may be incomplete'],
+    ['Ingredients: water, glycerin,', 'The list may be incomplete'],
+    ['Water, X-100, glycerin', 'The list may be incomplete'],
     ['Contains sodium citrate', 'The list may be incomplete'],
     ['5-15% soap, <5% polycarboxylates', 'Only ingredient groups are listed'],
     ['Inhaltsstoffe: Aqua, Glycerin', 'Not all in English'],
@@ -85,6 +88,10 @@ describe('concentrations', () => {
     ['Water, 30% acetic acid', 'avoid'],
     ['Water, acetic acid, 30%', 'avoid'],
     ['Water 95%, acetic acid 5%', 'safe'],
+    ['Vinegar, acetic acid 3O%', 'avoid'],
+    ['Vinegar, acetic acid 300 g/L', 'avoid'],
+    ['Water, hydrogen peroxide 9 g per 100 g', 'avoid'],
+    ['Water, sodium hydroxide <0.1%', 'caution'],
     ['Vinegar, 60% water', 'safe'],
     ['Acidity: 30%. Ingredients: vinegar', 'avoid'],
     ['Water, sodium hydroxide 1,5%', 'caution'],
@@ -136,12 +143,15 @@ describe('warning statements', () => {
     expect(getRatings(labelText)).toEqual(['avoid', 'avoid']);
   });
 
-  it.each(['Causes serious eye irritation.', 'DANGER: extremely flammable.', 'CAUTION'])(
-    'rates a low-concern list marked %j Caution',
-    (statement) => {
-      expect(getRatings(`Water, glycerin. ${statement}`)).toEqual(['caution', 'caution']);
-    },
-  );
+  it.each([
+    'Causes serious eye irritation.',
+    'DANGER: extremely flammable.',
+    'CAUTION',
+    'It is toxic to cats.',
+    'Wear gloves.',
+  ])('rates a low-concern list marked %j Caution', (statement) => {
+    expect(getRatings(`Water, glycerin. ${statement}`)).toEqual(['caution', 'caution']);
+  });
 
   it.each(['Call a poison control center for advice.', 'It is non-corrosive and non-toxic if licked.'])(
     'finds no warning in %j',
@@ -149,6 +159,12 @@ describe('warning statements', () => {
       expect(getFindingTitles(`Water, glycerin. ${sentence}`)).toEqual([]);
     },
   );
+
+  it('does not report coded statements as unknown ingredients', () => {
+    const labelText = 'Water, soap\nH319 Causes serious eye irritation. P280 Put on eye protection.';
+
+    expect(assessLabel({ labelText }).unknownIngredients).toEqual([]);
+  });
 
   it('finds no corrosion warning in "anti-corrosive agents"', () => {
     expect(getFindingTitles('Water, anti-corrosive agents')).toEqual(['Not everything was recognised']);
@@ -166,6 +182,12 @@ describe('product types', () => {
       childRating: 'avoid',
       findings: [{ title }],
     });
+  });
+
+  it('takes lye in a drain opener to be concentrated, wherever it is listed', () => {
+    const { flagged } = assessLabel({ labelText: 'Water, salt, lye', productName: 'Drain gel' });
+
+    expect(flagged).toMatchObject([{ ingredient: 'lye', rating: 'avoid' }]);
   });
 
   it('reads the type from the label text', () => {

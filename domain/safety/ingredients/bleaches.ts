@@ -69,4 +69,14 @@ export const BLEACHES: IngredientGroup[] = [
       'potassium monopersulfate|*persulfate|*peroxymonosulfate|*peroxydisulfate',
     ],
   },
+  {
+    family: 'reducingAgent',
+    ...CAUTION_FOR_BOTH,
+    reason: 'A stain and rust lifter. It’s harmful to swallow, and gives off toxic gas with acids.',
+    source: SOURCES.clp,
+    rows: [
+      'sodium hydrosulfite|hydrosulfite|dithionite|7775-14-6',
+      'sodium metabisulfite|metabisulfite|7681-57-4',
+    ],
+  },
 ];

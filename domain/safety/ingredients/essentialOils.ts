@@ -25,7 +25,8 @@ export const ESSENTIAL_OILS: IngredientGroup[] = [
       'clove oil|eugenia caryophyllus|8000-34-8',
       'ylang ylang oil|cananga odorata|8006-81-3',
       'orange oil|oils, orange|orange terpenes|citrus aurantium|citrus sinensis|8008-57-9|8028-48-6',
-      'lemon oil|oils, lemon|citrus limon',
+      'lemon oil|oils, lemon|citrus limon|lemon extract',
+      'citrus extract|orange extract|peel extract|peel extracts',
       'citrus oil|citrus terpenes|lime oil|grapefruit oil|bergamot oil|tangerine oil|peel oil',
     ],
   },
@@ -77,7 +78,7 @@ export const ESSENTIAL_OILS: IngredientGroup[] = [
     reason: 'An essential oil. These can cause skin allergy, and several are harmful to pets.',
     source: SOURCES.cosing,
     rows: [
-      'lavender oil|lavandin oil|lavandula|8000-28-0',
+      'lavender oil|lavandula angustifolia|lavandin oil|lavandula|8000-28-0',
       'lemongrass oil|citronella oil|cymbopogon|8007-02-1',
       'cedarwood oil|cedar oil|cedrus|juniperus|8000-27-9',
       'fir oil|spruce oil|abies|picea',

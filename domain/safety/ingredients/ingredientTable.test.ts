@@ -1,5 +1,6 @@
+import { CAS_NUMBER } from '@/domain/safety/labels/cleanLabelText';
 import { findIngredientMentions } from '@/domain/safety/labels/findIngredientMentions';
-import { CAS_NUMBER, tokenizeLabel } from '@/domain/safety/labels/tokenizeLabel';
+import { tokenizeLabel } from '@/domain/safety/labels/tokenizeLabel';
 
 import { INGREDIENT_TABLE } from './ingredientTable';
 

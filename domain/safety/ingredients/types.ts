@@ -20,6 +20,7 @@ export type IngredientFamily =
   | 'preservative'
   | 'propellant'
   | 'quat'
+  | 'reducingAgent'
   | 'solvent'
   | 'strongAcid'
   | 'strongAlkali'

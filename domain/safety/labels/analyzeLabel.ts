@@ -1,7 +1,7 @@
 import type { ProductLabel } from '@/types/safety';
 
 import { collectIngredients, type LabelIngredient } from './collectIngredients';
-import { findProductTypeRule } from './findProductTypeRule';
+import { findStatedProductTypes, selectProductTypeRule } from './detectProductType';
 import { parseLabelText, type ParsedText } from './parseLabelText';
 import type { ProductTypeRule } from './productTypes';
 import { tokenizeLabel } from './tokenizeLabel';
@@ -15,10 +15,7 @@ export interface LabelAnalysis {
 export function analyzeLabel({ labelText, productName = '' }: ProductLabel): LabelAnalysis {
   const parsedText = parseLabelText(labelText);
   const tokenizedName = tokenizeLabel(productName);
-  const ingredients = collectIngredients(parsedText, tokenizedName);
-  return {
-    parsedText,
-    ingredients,
-    productTypeRule: findProductTypeRule(parsedText, tokenizedName, ingredients),
-  };
+  const statedTypes = findStatedProductTypes(parsedText, tokenizedName);
+  const ingredients = collectIngredients(parsedText, tokenizedName, statedTypes);
+  return { parsedText, ingredients, productTypeRule: selectProductTypeRule(statedTypes, ingredients) };
 }

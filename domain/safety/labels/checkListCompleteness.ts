@@ -3,7 +3,7 @@ import type { LabelFinding } from '@/types/safety';
 
 import { getPrintedName } from './getPrintedName';
 import type { IngredientList, ParsedText } from './parseLabelText';
-import { hasPercentageBands } from './percentages';
+import { findStatedPercent, hasPercentageBands } from './percentages';
 import { removeDuplicates } from './removeDuplicates';
 import { isFullyRecognized, isWater, type Item } from './splitItems';
 
@@ -12,6 +12,9 @@ const FOREIGN_WORD =
   /[\u00df-\u00f6\u00f8-\u1fff\u3040-\ud7ff]|\b(?:de|des|les|avec|und|mit|der|von|con|di|het|och) /gi;
 /** One match can be a name, such as "Müller". */
 const MIN_FOREIGN_WORD_COUNT = 2;
+/** A separator that the text ends at, or an item without a word: "X-100", "???". */
+const UNREAD_ITEM = /[,;]\s*$|[,;•]\s(?:[abd-z][- ]?\d*|[?\ufffd]+)(?:[,;.]| •|$)/i;
+const MIN_TOTAL_PERCENT = 99;
 
 const MISSING_LIST: LabelFinding = {
   title: 'No ingredient list',
@@ -48,15 +51,36 @@ function hasForeignText(text: string): boolean {
   return FOREIGN_HEADING.test(text) || (text.match(FOREIGN_WORD) ?? []).length >= MIN_FOREIGN_WORD_COUNT;
 }
 
+/** Returns true when every item states a concentration, and together they fall short of the whole. */
+function hasUnlistedRemainder(text: string, items: Item[]): boolean {
+  let totalPercent = 0;
+  for (const item of items) {
+    const percent = findStatedPercent(text, item);
+    // The percentage beside vinegar is its acidity, not its share of the product.
+    if (percent === null || /vinegar/i.test(text.slice(item.start, item.end))) return false;
+    totalPercent += percent;
+  }
+  return totalPercent < MIN_TOTAL_PERCENT;
+}
+
+function isPartial(text: string, lists: IngredientList[]): boolean {
+  return (
+    lists.some(({ kind }) => kind === 'partialList') ||
+    // "Contains" usually introduces the hazardous components only, and those never include water.
+    lists.every(({ kind, items }) => kind === 'containsList' && !items.some(isWater)) ||
+    hasUnlistedRemainder(
+      text,
+      lists.flatMap(({ items }) => items),
+    ) ||
+    UNREAD_ITEM.test(text)
+  );
+}
+
 function findListGap(text: string, lists: IngredientList[]): LabelFinding | null {
   if (hasForeignText(text)) return FOREIGN_LANGUAGE;
   if (hasPercentageBands(text)) return BANDED_LIST;
   if (lists.every(({ items }) => items.length === 0)) return MISSING_LIST;
-  // "Contains" usually introduces the hazardous components only, and those never include water.
-  const isPartial =
-    lists.some(({ kind }) => kind === 'partialList') ||
-    lists.every(({ kind, items }) => kind === 'containsList' && !items.some(isWater));
-  return isPartial ? PARTIAL_LIST : null;
+  return isPartial(text, lists) ? PARTIAL_LIST : null;
 }
 
 /** Returns the list items that the table lacks, and the reasons why the list can't support a Safe rating. */

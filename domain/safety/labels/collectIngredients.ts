@@ -1,9 +1,15 @@
 import type { Hazard, IngredientFamily } from '@/domain/safety/ingredients/types';
 
 import { findIngredientMentions } from './findIngredientMentions';
-import { findListOccurrences, findProseOccurrences, type Occurrence } from './findOccurrences';
+import {
+  findListOccurrences,
+  findProseOccurrences,
+  MAIN_INGREDIENT_PERCENT,
+  type Occurrence,
+} from './findOccurrences';
 import type { ParsedText } from './parseLabelText';
 import { findProductStrength } from './percentages';
+import type { ProductType } from './productTypes';
 import { removeDuplicates } from './removeDuplicates';
 import type { TokenizedText } from './tokenizeLabel';
 
@@ -39,6 +45,19 @@ function applyVinegarStrength(
   });
 }
 
+/** In a drain opener or oven cleaner, a strong acid or alkali is a main ingredient wherever it is listed. */
+function applyProductTypes(occurrences: Occurrence[], productTypes: ProductType[]): Occurrence[] {
+  if (!productTypes.includes('drainOpener') && !productTypes.includes('ovenCleaner')) return occurrences;
+  return occurrences.map((occurrence) => {
+    const { family } = occurrence.entry.group;
+    if (family !== 'strongAcid' && family !== 'strongAlkali') return occurrence;
+    return {
+      ...occurrence,
+      estimatedPercent: Math.max(occurrence.estimatedPercent, MAIN_INGREDIENT_PERCENT.diluted),
+    };
+  });
+}
+
 function getMaxPercents(
   occurrences: Occurrence[],
   field: 'statedPercent' | 'estimatedPercent',
@@ -62,13 +81,21 @@ function rateOccurrence(
 }
 
 /** Returns the ingredients of `label` and `productName`, each rated at its highest concentration. */
-export function collectIngredients(label: ParsedText, productName: TokenizedText): LabelIngredient[] {
+export function collectIngredients(
+  label: ParsedText,
+  productName: TokenizedText,
+  productTypes: ProductType[],
+): LabelIngredient[] {
   const listed = findListOccurrences(label.text, label.lists);
   const unlisted = [
     ...findProseOccurrences(label.text, label.proseMentions),
     ...findProseOccurrences(productName.text, findIngredientMentions(productName)),
   ];
-  const occurrences = applyVinegarStrength([...listed, ...unlisted], label.text, productName.text);
+  const occurrences = applyVinegarStrength(
+    applyProductTypes([...listed, ...unlisted], productTypes),
+    label.text,
+    productName.text,
+  );
   const statedPercents = getMaxPercents(occurrences, 'statedPercent');
   const estimatedPercents = getMaxPercents(occurrences, 'estimatedPercent');
 

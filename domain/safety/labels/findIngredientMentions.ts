@@ -20,9 +20,12 @@ const PARENT_COMPOUND_FAMILIES: IngredientFamily[] = [
   'strongAcid',
 ];
 const DERIVATIVE_CONTEXT_LENGTH = 50;
-const DERIVATIVE_PREFIX = /(?:[a-z)]-\d{1,2}-|\])$/i;
-const DERIVATIVE_SUFFIX =
-  /^(?:,? (?:\S+ )?(?:esters?|derivs|derivatives|[a-z]+ium salts?)\b| (?:[a-z]+yl )?(?:ether|sul(?:f|ph)onate)\b|, \d[\d,]*-\S+-(?:[,\s]|$))/i;
+const DERIVATIVE_PREFIX = /(?:[a-z)]-[\d,]+-|\]|polymer with [\d,-]*)$/i;
+const DERIVATIVE_SUFFIXES = [
+  /^ (?:[a-z]+yl )?(?:ether|esters?|derivatives|sul(?:f|ph)onate|(?:mono|di)?(?:stearate|palmitate))\b/i,
+  /^,? (?:(?:mono|di)\S+ (?:alkyl )?esters?|[a-z]+ium salts?)\b/i,
+  /^, \d[\d,]*-\S+-(?:[, ]|$)/,
+];
 
 export function getIngredientRows(): PhraseRow<IngredientEntry>[] {
   return INGREDIENT_TABLE.flatMap((group) =>
@@ -39,11 +42,10 @@ const matchIngredients = createPhraseMatcher(getIngredientRows);
 
 /** Detects names such as "sulfuric acid, monododecyl ester", which is a detergent and not an acid. */
 function isPartOfDerivative(text: string, { value, start, end }: IngredientMention): boolean {
-  return (
-    PARENT_COMPOUND_FAMILIES.includes(value.group.family) &&
-    (DERIVATIVE_PREFIX.test(text.slice(Math.max(start - DERIVATIVE_CONTEXT_LENGTH, 0), start)) ||
-      DERIVATIVE_SUFFIX.test(text.slice(end, end + DERIVATIVE_CONTEXT_LENGTH)))
-  );
+  if (!PARENT_COMPOUND_FAMILIES.includes(value.group.family)) return false;
+  const textBefore = text.slice(Math.max(start - DERIVATIVE_CONTEXT_LENGTH, 0), start);
+  const textAfter = text.slice(end, end + DERIVATIVE_CONTEXT_LENGTH);
+  return DERIVATIVE_PREFIX.test(textBefore) || DERIVATIVE_SUFFIXES.some((pattern) => pattern.test(textAfter));
 }
 
 /** Returns the table names that occur anywhere in the text as contents of the product. */

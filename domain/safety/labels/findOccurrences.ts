@@ -16,10 +16,11 @@ export interface Occurrence {
 }
 
 /** The concentration assumed for a main ingredient whose label states none. */
-const MAIN_INGREDIENT_PERCENT = { diluted: 5, undiluted: 100 };
+export const MAIN_INGREDIENT_PERCENT = { diluted: 5, undiluted: 100 };
 /** An item with more words than this outside its mentions is a phrase, not one name. */
 const MAX_UNMATCHED_TOKEN_COUNT = 5;
-const CONJUNCTION = /\b(?:and|with|plus)\b/i;
+/** Matches before or at the start of a parenthesis, but not inside one: "(softener and builder)". */
+const CONJUNCTION = /^[^(]*\(?\b(?:and|with|plus)\b/i;
 /** Prose uses these families' names in other senses: "rinse with soap and water", "a green clean". */
 const LIST_ONLY_FAMILIES: IngredientFamily[] = [
   'additive',
@@ -35,19 +36,17 @@ function getFamily(mention: IngredientMention): IngredientFamily {
 }
 
 /** Detects a function that only describes its `neighbor`: "glycerin (solvent)", "nonionic polyester". */
-function isDescription(text: string, mention: IngredientMention, neighbor?: IngredientMention): boolean {
-  if (!neighbor || getFamily(mention) !== 'undisclosed' || getFamily(neighbor) === 'undisclosed')
-    return false;
+function isDescription(text: string, mention: IngredientMention, neighbor: IngredientMention): boolean {
+  if (getFamily(mention) !== 'undisclosed' || getFamily(neighbor) === 'undisclosed') return false;
   const gap = text.slice(Math.min(mention.end, neighbor.end), Math.max(mention.start, neighbor.start));
   return !CONJUNCTION.test(gap) && (gap.includes('(') || !isSafeForBoth(neighbor.value.group));
 }
 
 function getSubstanceMentions(text: string, { mentions }: Item): IngredientMention[] {
-  return mentions.filter(
-    (mention, index) =>
-      !isDescription(text, mention, mentions[index - 1]) &&
-      !isDescription(text, mention, mentions[index + 1]),
-  );
+  return mentions.filter((mention, index) => {
+    const neighbors = mentions.slice(Math.max(index - 2, 0), index + 2);
+    return !neighbors.some((neighbor) => isDescription(text, mention, neighbor));
+  });
 }
 
 function isSingleName({ tokens, mentions }: Item): boolean {

@@ -53,6 +53,21 @@ const WARNING_STATEMENTS: (LabelFinding & { phrases: string[] })[] = [
     phrases: ['harmful if|harmful in contact|harmful by|harmful or fatal|drowsiness|h302|h312|h332|h336'],
   },
   {
+    title: 'Harmful to pets',
+    rating: 'caution',
+    reason: 'The label warns that it can harm animals.',
+    phrases: [
+      'toxic to cats|toxic to dogs|toxic to birds|toxic to pets|toxic to animals',
+      'harmful to cats|harmful to dogs|harmful to birds|harmful to pets|harmful to animals',
+    ],
+  },
+  {
+    title: 'Needs protection',
+    rating: 'caution',
+    reason: 'The label asks for gloves or eye protection.',
+    phrases: ['wear gloves|rubber gloves|protective gloves|eye protection|goggles'],
+  },
+  {
     title: 'Irritant',
     rating: 'caution',
     reason: 'The label warns that it irritates eyes, skin or airways.',

@@ -1,6 +1,7 @@
 import { normalizeLine } from '@/domain/text';
 
-import { CAS_NUMBER, type TextRange } from './tokenizeLabel';
+import { CAS_NUMBER } from './cleanLabelText';
+import type { TextRange } from './tokenizeLabel';
 
 const MAX_NAME_LENGTH = 140;
 const CONTEXT_LENGTH = 24;
@@ -22,7 +23,6 @@ export function getPrintedName(text: string, { start, end }: TextRange): string 
 
   const prefix = LEADING_LOCANTS.exec(text.slice(Math.max(start - CONTEXT_LENGTH, 0), start))?.[0] ?? '';
   const suffix = TRAILING_NUMBER.exec(text.slice(end, end + CONTEXT_LENGTH))?.[0] ?? '';
-  return balanceParentheses(
-    normalizeLine(prefix + text.slice(start, end) + suffix).replace(TRAILING_CAS_NUMBER, ''),
-  );
+  const name = normalizeLine(prefix + text.slice(start, end) + suffix);
+  return balanceParentheses(name.replace(/^and /i, '').replace(TRAILING_CAS_NUMBER, ''));
 }

@@ -1,4 +1,5 @@
-import { CAS_NUMBER, type TextRange } from './tokenizeLabel';
+import { CAS_NUMBER } from './cleanLabelText';
+import type { TextRange } from './tokenizeLabel';
 
 const CONTEXT_LENGTH = 60;
 
@@ -10,7 +11,7 @@ const PERCENT = String.raw` ?(?:%|percent)(?! ?(?:c\d|natural|plant|bio|organic|
 const WORDS = '(?:[a-z/]+ ){0,3}';
 
 const PERCENT_AFTER_NAME = new RegExp(
-  String.raw`^ ?(?:\([^()%]*\))?${WORDS}[\s(),:*>≥=-]{0,5}${RANGE}${PERCENT}`,
+  String.raw`^ ?(?:\([^()%]*\))?${WORDS}[\s(),:*>≥=-]{0,5}(?:< ?(?=[01]\b))?${RANGE}${PERCENT}`,
   'i',
 );
 const PERCENT_BEFORE_NAME = new RegExp(
@@ -33,7 +34,7 @@ function parsePercent(match: RegExpExecArray | null): number | null {
   return percent ? Number(percent.replace(',', '.')) : null;
 }
 
-/** Returns the concentration printed beside the name in `range`. An upper limit ("<5%") gives null. */
+/** Returns the concentration printed beside the name in `range`. A band ("<5%") gives null. */
 export function findStatedPercent(text: string, { start, end }: TextRange): number | null {
   const textBefore = text.slice(Math.max(start - CONTEXT_LENGTH, 0), start);
   const textAfter = text.slice(end, end + CONTEXT_LENGTH);

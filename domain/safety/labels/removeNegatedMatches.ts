@@ -9,7 +9,7 @@ function joinPatterns(patterns: RegExp[]): RegExp {
 
 /** Negations that apply to the words that they match. */
 const WORD_NEGATION = joinPatterns([
-  /\b(?:[a-z]+-,? ){0,5}(?:(?:[a-z]+ )?(?:and|&) )?[a-z]+(?:-\n?| )free\b(?! (?:of|from|available)\b)/,
+  /\b(?:[a-z]+-,? ){0,5}(?:(?:(?<![a-z]{3} )[a-z]+ )?(?:and|&) )?[a-z]+(?:-\n?| )free\b(?! (?:of|from|available|(?:and|&) clear)\b)/,
   /\b[a-z]+ (?:alternative|substitute)/,
   /\b(?:non[- ]|(?<![\d.,])0 ?% )[a-z]+/,
   /\b(?:may|can|will|not) bleach\b/,

@@ -1,5 +1,6 @@
+import { CAS_NUMBER } from './cleanLabelText';
 import type { IngredientMention } from './findIngredientMentions';
-import { CAS_NUMBER, type TextRange, type Token } from './tokenizeLabel';
+import type { TextRange, Token } from './tokenizeLabel';
 import { isFiller, isModifier } from './vocabulary';
 
 /** The text between two separators: in a list, one ingredient. The range spans its tokens. */
@@ -12,7 +13,7 @@ export type MentionsByToken = Map<Token, IngredientMention>;
 
 /** The later parts of an inverted name, as in "Fatty acids, C12-18, methyl esters, sodium salts". */
 const NAME_CONTINUATION =
-  /^(?:reaction products|(?:co)?polymers? with|telomer|compds|hydrotreated)|^(?:(?:eth|prop)oxylated|sulfonated|branched|homopolymer|chlorides|oxides|sweet|coco|light|heavy)$|(?:salts|ium salt|esters?|derivs|derivatives|yl)$/i;
+  /^(?:reaction products|(?:co)?polymers? with|telomer|compds|hydrotreated)|^(?:(?:eth|prop)oxylated|sulfonated|branched|homopolymer|chlorides|oxides|liqu[ei]fied|sweet(?:ened)?|sour|extract|coco|light|heavy)$|(?:salts|ium salt|esters?|derivs|derivatives|yl)$/i;
 
 /** Claims, strengths and table headings that sit among ingredients. */
 const ANNOTATION = new RegExp(
@@ -79,7 +80,7 @@ export function splitItems(text: string, tokens: Token[], mentionsByToken: Menti
 /** Returns true when the table accounts for every word of `item`. */
 export function isFullyRecognized(item: Item): boolean {
   const matchedTokens = new Set(item.mentions.flatMap((mention) => mention.tokens));
-  // In "water and plant extract" the words after the conjunction are an ingredient of their own.
+  // In "water and mineral salts" the words after the conjunction are an ingredient of their own.
   const conjunctionIndex = item.tokens.findLastIndex(({ key }) => key === 'and' || key === 'with');
   return (
     item.tokens.slice(conjunctionIndex + 1).some((token) => matchedTokens.has(token)) &&

@@ -10,6 +10,9 @@ export interface Section {
   tokens: Token[];
 }
 
+/** The code that precedes a CLP hazard or precautionary statement. */
+const STATEMENT_CODE = /^(?:h|p|euh)\d{3}$/;
+
 const matchMarkers = createPhraseMatcher<SectionKind>(() => [
   {
     value: 'fullList',
@@ -29,7 +32,7 @@ const matchMarkers = createPhraseMatcher<SectionKind>(() => [
       'danger|warning|warnings|caution|signal word|hazard|hazards|precautionary|precautions|first aid|causes',
       'harmful|may|keep|do not|never|avoid|if|in case|call|wear|wash|rinse|remove|continue|immediately',
       'directions|instructions|how to|to use|use|for|apply|spray|wipe|shake|store|storage|dispose|recycle',
-      'made in|manufactured|distributed|net|epa|questions|visit|www|kills|safe for|safe on|the|this|our|we|you|it',
+      'made in|manufactured|distributed|net|epa|questions|please|ufi|visit|www|kills|safe for|safe on|the|this|our|we|you|it',
       'no|not|free of|free from|does not|contains no|contains gas',
     ].join('|'),
   },
@@ -63,6 +66,8 @@ export function splitSections({ text, tokens }: TokenizedText): Section[] {
     if (marker && isMarkerInEffect(text, marker, token)) {
       sections.push({ kind: marker.value, tokens: [] });
       if (marker.value !== 'prose') headingEnd = marker.end;
+    } else if (token.boundary !== 'none' && STATEMENT_CODE.test(token.key)) {
+      sections.push({ kind: 'prose', tokens: [] });
     } else if (section?.tokens.length !== 0) {
       const isSectionEnd =
         section?.kind === 'prose' ? startsStatement(text, token) : token.boundary === 'sentence';

@@ -1,3 +1,5 @@
+import { CAS_NUMBER, cleanLabelText } from './cleanLabelText';
+
 export interface TextRange {
   start: number;
   end: number;
@@ -20,18 +22,12 @@ export interface TokenizedText {
   tokens: Token[];
 }
 
-export const CAS_NUMBER = /\b\d{2,7}-\d\d-\d\b/;
-
 const WORD = new RegExp(`${CAS_NUMBER.source}|[\\da-zA-Z\\u00c0-\\u1fff\\u2620\\u3040-\\ud7ff]+`, 'g');
 const LOCANT = /^(?:c?\d+(?:[a-z]|eo|ml|oz)?|[a-z])$/i;
 const ABBREVIATION = /^(?:no|denat|derivs|compds?|alc|unsatd|reg|wt)$/i;
 const SENTENCE_END = /(?<![a-z]\.[a-z])[.!?](?=\s|$)|\n ?\n/i;
 const ITEM_SEPARATOR = /^,|,(?![\dn])|[;:•|]| [&+] /i;
 const LINE_SEPARATOR = /\n|(?<![\d%]) [-*/] /;
-const LINE_END_HYPHEN =
-  /(?<=[a-z]{2})- ?\n ?(?!free\b)(?=[a-z]{2})|(?<=[A-Z]{2})- ?\n ?(?!FREE\b)(?=[A-Z]{2})/g;
-const FUNCTION_COLUMN_HEADING = /\bcas\b.{0,20}\b(?:function|purpose) ?\n/i;
-const FUNCTION_COLUMN = new RegExp(`(${CAS_NUMBER.source})(?: [a-z]+){1,4} ?$`, 'gim');
 
 /** Maps lowercase `text` to a form in which British spellings and letters that OCR confuses are equal. */
 export function foldSpelling(text: string): string {
@@ -55,20 +51,6 @@ function getWordKey(word: string): string {
   );
 }
 
-function cleanText(rawText: string): string {
-  const text = rawText
-    .replace(/[®™©\u200b-\u200d\u2060\ufeff]|\u00ad\s*/g, '')
-    .normalize('NFKC')
-    .replace(/\r\n?/g, '\n')
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/[·∙‣\u25a0-\u25ff]/g, '•')
-    .replace(/\.{2,}/g, ' ')
-    .replace(/[^\S\n]+/g, ' ')
-    .replace(LINE_END_HYPHEN, '');
-  // A table's function column ("Bleach", "Fragrance") would read as further ingredients.
-  return FUNCTION_COLUMN_HEADING.test(text) ? text.replace(FUNCTION_COLUMN, '$1') : text;
-}
-
 /** Blanks punctuation in `gap` that separates nothing, and preserves its length. */
 function maskGap(gap: string, previousWord: string): string {
   const maskedGap = gap.replace(/\([^()]*\)/g, (group) => '_'.repeat(group.length));
@@ -82,7 +64,7 @@ function getBoundary(gap: string): Boundary {
 }
 
 export function tokenizeLabel(rawText: string): TokenizedText {
-  const text = cleanText(rawText);
+  const text = cleanLabelText(rawText);
   const tokens: Token[] = [];
   let previousWord = '';
   let gapStart = 0;

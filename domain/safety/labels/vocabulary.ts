@@ -11,16 +11,16 @@ export const FATTY_CHAIN_PREFIX = new RegExp(`^${FATTY_CHAIN_STEMS}`);
 const MODIFIER = createWordPattern([
   `${FATTY_CHAIN_STEMS}(?:o|yl|oyl|ylyl|amidopropyl)`,
   '(?:mono|di|tri|tetra|penta)?(?:sodium|potassium|hydrate)|magnesium|calcium|ammonium|tea|mea|mipa',
-  '(?:di|tri|hydroxy)?(?:methyl|ethyl|propyl)|benzyl|polyglyceryl|alpha|beta|gamma|tert|linear|branched|secondary',
+  '(?:di|tri|hydroxy)?(?:methyl|ethyl|propyl)|benzyl|polyglyceryl|alpha|beta|gamma|tert|linear|modified|branched|secondary',
   'ethoxylated|propoxylated|sulfonated|hydrogenated|saponified|hydrated|anhydrous|salts|esters?|derivs|derivatives',
-  'coconut|palm|kernel|tallow|soy|corn|olive|apple|vegetable|leaf|juice|extract|fatty',
+  'coconut|palm|kernel|tallow|soy|corn|olive|apple|vegetable|leaf|juice|extract|fatty|unsaturated|unsatd|me',
 ]);
 
 /** Words in an ingredient list that name no substance. */
 const FILLER = createWordPattern([
   'and|or|of|from|with|as|to|including|cas|no',
   'purified|distilled|deionized|demineralized|filtered|pure|organic|natural|naturally|certified|food|grade|usp',
-  'plant|mineral|based|derived|powder|solution|diluted|acidity',
+  'plant|mineral|based|derived|powder|solution|diluted|acidity|percent',
 ]);
 
 function createWordPattern(alternatives: string[]): RegExp {

@@ -28,13 +28,17 @@ function hasLaundryPacketFormula(ingredients: LabelIngredient[]): boolean {
   );
 }
 
-/** Returns the rule for the product's type, from its name, its label text and its ingredients. */
-export function findProductTypeRule(
-  label: TokenizedText,
-  productName: TokenizedText,
+/** Returns the types that the product's name and label text state. */
+export function findStatedProductTypes(label: TokenizedText, productName: TokenizedText): ProductType[] {
+  return [...findTypes(productName, matchNameTypes), ...findTypes(label, matchLabelTypes)];
+}
+
+/** Returns the first rule for `statedTypes` or for the type that `ingredients` imply. */
+export function selectProductTypeRule(
+  statedTypes: ProductType[],
   ingredients: LabelIngredient[],
 ): ProductTypeRule | null {
-  const types = new Set([...findTypes(productName, matchNameTypes), ...findTypes(label, matchLabelTypes)]);
+  const types = new Set(statedTypes);
   if (hasLaundryPacketFormula(ingredients)) types.add('laundryPacket');
   return PRODUCT_TYPE_RULES.find((rule) => types.has(rule.type)) ?? null;
 }
