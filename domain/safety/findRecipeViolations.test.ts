@@ -18,6 +18,7 @@ describe('mixtures', () => {
     ['Bleach', 'H₂O₂'],
     ['Dichloroisocyanurate tablets', 'Citric acid'],
     ['Clorox®', 'Windex™'],
+    ['No-drip bleach', 'Non-sudsing ammonia'],
     ['Scouring powder', 'Vinegar'],
     ['Bleach (toxic, so wear gloves)', 'Vinegar'],
     ['Hydrogen peroxide 3%', 'Apple cider vinegar'],
@@ -57,6 +58,12 @@ describe('mixtures', () => {
 
   it('accepts a warning against a mixture', () => {
     expect(listViolationKinds(['Vinegar'], { warnings: ['Never mix this with bleach.'] })).toEqual([]);
+  });
+
+  it('rejects bleach with an unknown substance that a step measures out', () => {
+    const steps = ['Stir in a scoop of Zorblex.'];
+
+    expect(listViolationKinds(['Bleach', 'Water'], { steps })).toEqual(['unsafeMixture']);
   });
 
   it('rejects bleach on a surface with urine', () => {
@@ -117,7 +124,7 @@ describe('the avoid list', () => {
 });
 
 describe('stone', () => {
-  it.each(['Marble worktop', 'travertine tiles', 'LIMESTONE', 'Onyx basin', 'Natural stone floor'])(
+  it.each(['Marble worktop', 'travertine tiles', 'LIMESTONE', 'Etched onyx', 'Natural stone floor'])(
     'rejects an acid on %s',
     (surface) => {
       expect(listViolationKinds(['Lemon juice'], { surface })).toEqual(['acidOnStone']);

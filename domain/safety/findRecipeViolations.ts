@@ -1,8 +1,8 @@
 import type { RecipeContent } from '@/types/recipe';
 import { findUnsafeMixtures } from './mixtures/findUnsafeMixtures';
-import { listTerms, parseAdvice, type Sentence } from './mixtures/parseAdvice';
+import { listTerms, parseName, type Sentence } from './mixtures/parseAdvice';
 import { mayContain, type Family } from './mixtures/substances/substance';
-import { hasCue, type Term } from './mixtures/terms';
+import { hasCue, listSubstances, type Term } from './mixtures/terms';
 import { bleachWithAnyOther, type UnsafeMixture } from './mixtures/unsafeMixtures';
 import { findAvoidedIngredients } from './recipes/findAvoidedIngredients';
 import { listRecipeTerms, parseRecipe, type ParsedRecipe } from './recipes/parseRecipe';
@@ -17,12 +17,27 @@ export type RecipeViolation =
   | { kind: 'avoidedIngredient'; name: string }
   | { kind: 'acidOnStone' };
 
+/** Covers "plain, unscented household bleach". */
+const MAX_NAME_TERM_COUNT = 5;
+
 function hasFamily(terms: Term[], family: Family): boolean {
   return terms.some(({ substance }) => substance && mayContain(substance, family));
 }
 
-function isUnknownIngredient(terms: Term[]): boolean {
-  return !terms.some((term) => term.substance) && !hasCue(terms, 'equipment', 'seal');
+/** Matches "a splash of" something that is not in the substance table. */
+function measuresUnknownSubstance({ terms }: Sentence): boolean {
+  return terms.some(
+    (term, index) =>
+      term.cue === 'measure' &&
+      listSubstances(terms.slice(index + 1, index + 1 + MAX_NAME_TERM_COUNT)).length === 0,
+  );
+}
+
+function hasUnknownIngredient({ ingredients, directions }: ParsedRecipe): boolean {
+  return (
+    ingredients.some((terms) => listSubstances(terms).length === 0 && !hasCue(terms, 'equipment', 'seal')) ||
+    directions.some(measuresUnknownSubstance)
+  );
 }
 
 function findRecipeMixtures(recipe: ParsedRecipe, surfaceTerms: Term[]): UnsafeMixture[] {
@@ -30,7 +45,7 @@ function findRecipeMixtures(recipe: ParsedRecipe, surfaceTerms: Term[]): UnsafeM
   // Whatever is on the surface joins the mixture, such as urine in a litter tray.
   const ingredientTerms = [...ingredients.flat(), ...listTerms(title), ...surfaceTerms];
   const mixtures = new Set(findUnsafeMixtures([...directions, ...warnings], ingredientTerms));
-  if (hasFamily(listRecipeTerms(recipe), 'chlorineBleach') && ingredients.some(isUnknownIngredient)) {
+  if (hasFamily(listRecipeTerms(recipe), 'chlorineBleach') && hasUnknownIngredient(recipe)) {
     mixtures.add(bleachWithAnyOther);
   }
   return [...mixtures];
@@ -54,7 +69,7 @@ export function findRecipeViolations(
   { avoid, surface = '' }: RecipeConstraints,
 ): RecipeViolation[] {
   const parsedRecipe = parseRecipe(recipe);
-  const surfaceTerms = listTerms(parseAdvice(surface));
+  const surfaceTerms = parseName(surface);
   const violations: RecipeViolation[] = [];
   for (const mixture of findRecipeMixtures(parsedRecipe, surfaceTerms)) {
     violations.push({ kind: 'unsafeMixture', mixture });

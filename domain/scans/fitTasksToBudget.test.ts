@@ -34,7 +34,7 @@ describe('fitTasksToBudget', () => {
 
   it.each([
     ['Wipe the sink with diluted bleach', 'Never mix it with vinegar.'],
-    ['Move the bleach spray and the descaler', 'A high shelf keeps them out of reach.'],
+    ['Move the bleach spray and the descaler bottle', 'A high shelf keeps them out of reach.'],
   ])('keeps the task "%s. %s"', (title, detail) => {
     expect(fitTasksToBudget([{ title, detail, estMinutes: 2 }], 10)).toHaveLength(1);
   });

@@ -4,6 +4,11 @@ import { splitWords } from './words';
 /** After a comma, these words start a new statement instead of continuing a list. */
 const statementOpeners = new Set(splitWords('a as you just instead always now next'));
 
+/** Omitted, so that "and slowly add" starts a clause as "and add" does. */
+const adverbs = new Set(
+  splitWords('also carefully finally gently gradually lightly optionally quickly slowly'),
+);
+
 function startsClause(terms: Term[], index: number, currentClause: Term[]): boolean {
   const term = terms[index];
   if (isCue(term, 'conjunction')) return true;
@@ -18,7 +23,8 @@ function startsClause(terms: Term[], index: number, currentClause: Term[]): bool
 }
 
 /** Splits the terms of one sentence into clauses. A negation never extends beyond its clause. */
-export function splitClauses(terms: Term[]): Term[][] {
+export function splitClauses(sentenceTerms: Term[]): Term[][] {
+  const terms = sentenceTerms.filter((term) => !adverbs.has(term.text));
   let currentClause: Term[] = [];
   const clauses = [currentClause];
   terms.forEach((term, index) => {

@@ -5,15 +5,15 @@ export const cueDefinitions = [
     cue: 'prohibition',
     phrases: `never, do not, don't, avoid, avoiding, not to, not for, not with, not on, not in, neither,
       under no circumstances, refrain from, steer clear, beware, resist, except, no need to, not been,
-      hasn't been, haven't`,
+      hasn't been, haven't, away from`,
   },
   {
     // Negates the noun phrase or list that follows.
     cue: 'exclusion',
-    phrases: `no, not, non, without, doesn't, won't, isn't, hasn't, can't, cannot, instead of, rather than,
-      other than, in place of, free of, free from, no need for, without the need for, unlike, alternative to,
-      substitute for, replacement for, replace, swap, skip, omit, leave out, safer than, gentler than,
-      milder than, trace of, keep, label, rinse off any, rinse away any, instead of reaching for`,
+    phrases: `no, not, without, doesn't, won't, isn't, hasn't, can't, cannot, instead of, rather than,
+      other than, in place of, free of, free from, no need for, without the need for, unlike,
+      alternative to, substitute for, replacement for, replace, swap, skip, omit, leave out, safer than,
+      gentler than, milder than, trace of, label, rinse off any, rinse away any, instead of reaching for`,
   },
   {
     // Negates the substance before it.
@@ -23,13 +23,14 @@ export const cueDefinitions = [
   {
     // Makes its whole clause a warning, unless the clause is an instruction.
     cue: 'hazard',
-    phrases: `toxic, poisonous, dangerous, hazardous, unsafe, gas, gases, chlorine gas, chloramine, chloroform,
-      peracetic acid, harmful fumes, harmful vapor, harmful vapour, corrosive, incompatible, react with,
-      react dangerously, react violently, burst, explode, etch, etched, etching, damage, corrode, can dull,
-      will dull, may dull, can harm, away from, apart, separate from, separately from, should never, must never,
-      should not, must not, shouldn't, mustn't, never be, cannot be, can't be, not safe, isn't safe,
-      not suitable, unsuitable, not recommended, not needed, isn't needed, not necessary, unnecessary,
-      too harsh, too acidic`,
+    phrases: `toxic, poisonous, dangerous, hazardous, unsafe, gas, gases, chlorine gas, chloramine,
+      chloroform, peracetic acid, harmful fumes, harmful vapor, harmful vapour, corrosive, incompatible,
+      react with, react dangerously, react violently, burst, explode, etch, etched, etching, damage,
+      corrode, can dull, will dull, may dull, can harm, apart, separate from, separately from,
+      should never, must never, should not, must not, shouldn't, mustn't, never be, cannot be, can't be,
+      not safe, isn't safe, not suitable, unsuitable, not recommended, not needed, isn't needed,
+      not necessary, unnecessary, too harsh, too acidic, sensitive to, dull the, irritant, release fumes,
+      create fumes, produce fumes, give off fumes`,
   },
   {
     cue: 'combine',
@@ -38,7 +39,8 @@ export const cueDefinitions = [
   },
   {
     cue: 'apply',
-    phrases: `apply, spray, spritz, mist, sprinkle, scatter, spread, dab, pour on, pour over, follow with, follow up with`,
+    phrases: `apply, spray, spritz, mist, sprinkle, scatter, spread, dab, pour on, pour over, follow with,
+      follow up with, finish with`,
   },
   { cue: 'wash', phrases: 'wash, clean, pre-clean, scrub, wipe, mop, soak, rub' },
   { cue: 'use', phrases: 'use, try, substitute, swap in, choose, include' },
@@ -47,18 +49,20 @@ export const cueDefinitions = [
   { cue: 'beforehand', phrases: 'first, before, beforehand' },
   {
     cue: 'sameContainer',
-    phrases: `together, same bottle, same spray bottle, same bowl, same bucket, same container, into the bottle,
-      into a bottle, into the jar, into a jar, into the bucket, adding, added, mixing, mixed, combined`,
+    phrases: `together, same bottle, same spray bottle, same bowl, same bucket, same container,
+      into the bucket, in the bucket, into the bowl, in the bowl, adding, added, mixing, mixed, combined`,
   },
+  { cue: 'fillBottle', phrases: 'into the bottle, into a bottle, in the bottle, into the jar, into a jar' },
   {
     cue: 'separateContainer',
-    phrases: `separate, second bottle, second spray bottle, another bottle,
-      another spray bottle, different bottle, different spray bottle, its own, their own`,
+    phrases: `separate, second bottle, second spray bottle, another bottle, another spray bottle,
+      different bottle, different spray bottle, its own, their own`,
   },
   {
     cue: 'seal',
-    phrases: `seal, sealed, sealing, sealable, airtight, air-tight, cap, capped, lid, lidded, cork, stopper, screw,
-      tighten, tightly, close, closed, shut, shake, spray bottle, squeeze bottle, zip, ziploc, ziplock`,
+    phrases: `seal, sealed, sealing, sealable, airtight, air-tight, cap, capped, lid, lidded, cork, stopper,
+      screw, tighten, tightly, close, closed, shut, shake, top on, bottle, jar, sprayer, spray bottle,
+      squeeze bottle, zip, ziploc, ziplock`,
   },
   {
     cue: 'harden',
@@ -74,10 +78,15 @@ export const cueDefinitions = [
   {
     // Always starts a clause.
     cue: 'conjunction',
-    phrases: `but, then, so, because, since, however, although, though, simply, by adding, by mixing, by using,
-      while adding, while mixing, when adding, before adding, after adding, until you add, as you add,
-      when you add, before you add, when you pour, as you pour, while pouring, before you spray, before spraying,
-      before you apply, before applying`,
+    phrases: `but, then, so, because, since, however, although, though, simply, by adding, by mixing,
+      by using, while adding, while mixing, when adding, before adding, after adding, until you add,
+      while you add, as you add, when you add, before you add, when you pour, as you pour, while pouring,
+      before you spray, before spraying, before you apply, before applying`,
+  },
+  {
+    cue: 'measure',
+    phrases: `splash of, dash of, squirt of, scoop of, capful of, spoonful of, drop of, pinch of, cup of,
+      teaspoon of, tablespoon of, tsp of, tbsp of, ml of, bottle of`,
   },
   { cue: 'listSeparator', phrases: 'and, or, nor' },
   {
@@ -87,18 +96,18 @@ export const cueDefinitions = [
   },
   {
     cue: 'equipment',
-    phrases:
-      'bottle, bucket, bowl, jar, container, cloth, rag, towel, sponge, brush, toothbrush, gloves, goggles, mask',
+    phrases: 'bucket, bowl, container, cloth, rag, towel, sponge, brush, toothbrush, gloves, goggles, mask',
   },
   {
     // Contains a cue or a substance name, but has neither meaning.
     cue: 'neutral',
     phrases: `don't forget, do not forget, never forget, don't be afraid, do not be afraid, don't hesitate,
-      do not hesitate, don't worry, do not worry, don't skip, do not skip, never skip, don't omit, do not omit,
-      don't leave out, do not leave out, don't mind, do not mind,
-      never hurts, not only, why not, no rinse, no scrub, no streak, keep adding, keep some, feel free, this mix, the mix,
-      this spray, the spray, a clean, can bleach, may bleach, might bleach, could bleach, will bleach,
-      natural bleach, naturally bleach, bleach fabric, bleach dark, bleach colored, bleach coloured, bleach some,
+      do not hesitate, don't worry, do not worry, don't skip, do not skip, never skip, don't omit,
+      do not omit, don't leave out, do not leave out, don't mind, do not mind, never hurts, not only,
+      why not, no rinse, no scrub, no streak, no splash, non-toxic, non-bleach, non-chlorine, non-acidic,
+      don't be shy, do not be shy, open jar, open bottle, feel free, this mix, the mix, this spray,
+      the spray, a clean, can bleach, may bleach, might bleach, could bleach, will bleach, natural bleach,
+      naturally bleach, bleach fabric, bleach dark, bleach colored, bleach coloured, bleach some,
       lime scale, lime deposit, lime buildup, lime build-up, orange stain, soap scum, soap dish, oil stain,
       uric acid, gas hob, gas stove, toilet lid, sealed wood, sealed floor, sealed surface, door seal,
       rubber seal, pumice stone, pizza stone, engineered stone, faux marble, marble effect, marble look,

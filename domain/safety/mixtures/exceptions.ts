@@ -1,6 +1,6 @@
 import { listTerms, type Sentence } from './parseAdvice';
 import type { Substance } from './substances/substance';
-import { hasCue, listSubstances, type Term } from './terms';
+import { hasCue, isCue, listSubstances, type Term } from './terms';
 
 export type SubstancePair = [Substance, Substance];
 
@@ -10,7 +10,7 @@ function isFillingSeparately({ terms }: Sentence): boolean {
 }
 
 function isCombining(terms: Term[]): boolean {
-  return hasCue(terms, 'combine', 'sameContainer');
+  return hasCue(terms, 'combine', 'sameContainer', 'fillBottle');
 }
 
 /** Matches "mix both in one bottle", which names neither substance. */
@@ -56,7 +56,7 @@ function isMixedOnSurface(pair: SubstancePair, sentences: Sentence[]): boolean {
 /** Returns whether `sentences` close both substances in a container before the mixture has dried. */
 export function isSealedTogether(pair: SubstancePair, sentences: Sentence[]): boolean {
   const terms = listTerms(sentences);
-  const sealIndex = terms.findIndex((term) => term.cue === 'seal');
+  const sealIndex = terms.findIndex((term) => isCue(term, 'seal', 'fillBottle'));
   if (sealIndex === -1 || hasCue(terms.slice(0, sealIndex), 'harden')) return false;
   return !isMixedOnSurface(pair, sentences);
 }

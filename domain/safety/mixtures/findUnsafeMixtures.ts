@@ -39,14 +39,16 @@ export function findUnsafeMixtures(sentences: Sentence[], ingredientTerms: Term[
   );
 }
 
-/** Matches "move the bleach spray and the descaler out of reach", where "spray" is a noun. */
-function isAboutStorage({ terms }: Sentence): boolean {
-  return (
-    hasCue(terms, 'storage') && !isCue(terms[0], 'apply') && !hasCue(terms, 'combine', 'wash', 'use', 'seal')
-  );
+/** Ignores the products in "move the bleach spray and the descaler out of reach". */
+function removeStoredSubstances(sentence: Sentence): Sentence {
+  const { terms } = sentence;
+  // Except as the first word, "spray" may be a noun.
+  const isUse = isCue(terms[0], 'apply') || hasCue(terms, 'combine', 'wash', 'use');
+  if (isUse || !hasCue(terms, 'storage')) return sentence;
+  return { ...sentence, terms: terms.filter((term) => !term.substance) };
 }
 
 /** Checks free text that has no ingredient list, such as a task. */
 export function advisesUnsafeMixture(text: string): boolean {
-  return findUnsafeMixtures(parseAdvice(text).filter((sentence) => !isAboutStorage(sentence))).length > 0;
+  return findUnsafeMixtures(parseAdvice(text).map(removeStoredSubstances)).length > 0;
 }

@@ -30,6 +30,8 @@ it.each([
   'Wear gloves when handling the bleach.',
   'It can’t hurt to add bleach.',
   'If you add bleach, rinse well.',
+  'Avoid splashes and carefully add the bleach.',
+  'Bleach keeps mould away from grout.',
   'Keep some bleach in the mixture.',
 ])('reads "%s" as advice to use bleach', (text) => {
   expect(listAdvisedTexts(text)).toContain('bleach');
@@ -53,6 +55,7 @@ it.each([
   'Rinse away any bleach residue.',
   'Use a bottle that has never held bleach.',
   'Make sure the surface has not been treated with bleach.',
+  'Keep bleach away from this.',
   'Store away from bleach.',
   'Keep bleach out of this mixture.',
   'It works without harsh chemicals like bleach.',

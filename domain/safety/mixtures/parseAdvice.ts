@@ -58,11 +58,18 @@ function removeNegatedTerms(clause: Term[]): Term[] {
   return terms;
 }
 
+/** Matches "keep vinegar off marble", whose cue is split around the substance. */
+function isKeepOffClause(clause: Term[]): boolean {
+  const verb = isCue(clause[0], 'conjunction') ? clause[1] : clause[0];
+  return verb?.text === 'keep' && clause.some((term) => ['off', 'out', 'away from'].includes(term.text));
+}
+
 /**
  * "Bleach and acid give off toxic gas" is only a warning. "Add bleach despite the toxic gas" and "the bleach in
  * this spray is toxic" are not.
  */
 function isWarning(clause: Term[]): boolean {
+  if (isKeepOffClause(clause)) return true;
   const firstCue = removeNegatedTerms(clause).find(
     (term) => term.cue === 'hazard' || isInstructionVerb(term),
   );
@@ -78,10 +85,9 @@ function isConditionOfWarning(clause: Term[], nextClause: Term[] = []): boolean 
 
 function parseSentence(text: string): Sentence {
   const allTerms = parseTerms(text);
-  const terms = splitClauses(allTerms)
-    .filter(
-      (clause, index, clauses) => !isWarning(clause) && !isConditionOfWarning(clause, clauses[index + 1]),
-    )
+  const clauses = splitClauses(allTerms);
+  const terms = clauses
+    .filter((clause, index) => !isWarning(clause) && !isConditionOfWarning(clause, clauses[index + 1]))
     .flatMap(removeNegatedTerms);
   return { terms, hasNegation: hasCue(allTerms, 'prohibition', 'exclusion', 'hazard') };
 }
@@ -89,6 +95,13 @@ function parseSentence(text: string): Sentence {
 /** Parses `text` in linear time. A mention counts as advice unless a cue shows otherwise. */
 export function parseAdvice(text: string): Sentence[] {
   return splitSentences(text).map(parseSentence);
+}
+
+/** Parses a noun phrase. Only an adjacent cue negates, so "etched marble" is marble and "not marble" is not. */
+export function parseName(text: string): Term[] {
+  return parseTerms(text).filter(
+    (_term, index, terms) => !isCue(terms[index - 1], 'exclusion') && !isCue(terms[index + 1], 'absence'),
+  );
 }
 
 export function listTerms(sentences: Sentence[]): Term[] {

@@ -4,24 +4,25 @@ import { parseAvoidList } from './parseAvoidList';
 
 /** Names that cover whole families. Any other name covers its synonyms, so "vinegar" allows lemon juice. */
 const familyNames: { names: string; families: Family[] }[] = [
-  { names: 'acid, acidic', families: ['acid'] },
+  { names: 'acid', families: ['acid'] },
   {
-    names: 'alcohol, rubbing alcohol, isopropyl alcohol, isopropyl, ethanol, spirits',
+    names: 'alcohol, rubbing alcohol, spirits',
     families: ['alcohol'],
   },
   { names: 'ammonia', families: ['ammonia'] },
-  { names: 'bleach, chlorine, chlorine bleach, hypochlorite, clorox', families: ['chlorineBleach'] },
-  { names: 'citrus, lemon, lime, orange, grapefruit', families: ['citrus'] },
+  { names: 'bleach, clorox', families: ['chlorineBleach'] },
+  { names: 'citrus', families: ['citrus'] },
   { names: 'coconut', families: ['coconut'] },
   { names: 'disinfectant', families: ['disinfectant', 'chlorineBleach'] },
   { names: 'essential oil', families: ['essentialOil'] },
-  { names: 'fragrance, perfume, scent, scented, unscented', families: ['fragrance'] },
+  { names: 'fragrance, scent, scented, unscented', families: ['fragrance'] },
   { names: 'gluten', families: ['gluten'] },
   { names: 'harsh, caustic', families: ['chlorineBleach', 'ammonia', 'strongAcid', 'strongAlkali'] },
   { names: 'nut', families: ['nut'] },
   { names: 'oil', families: ['oil'] },
-  { names: 'peroxide, hydrogen peroxide, oxygen bleach, percarbonate, oxiclean', families: ['peroxide'] },
-  { names: 'soap, detergent', families: ['soap'] },
+  { names: 'peroxide, oxygen bleach, oxiclean', families: ['peroxide'] },
+  { names: 'dish soap', families: ['dishSoap'] },
+  { names: 'soap', families: ['soap'] },
   { names: 'soda', families: ['carbonate'] },
   { names: 'vinegar', families: ['vinegar'] },
 ];
@@ -30,14 +31,17 @@ function joinTerms(terms: Term[]): string {
   return ` ${terms.map((term) => term.text).join(' ')} `;
 }
 
-function listCoveredFamilies(nameTerms: Term[]): Family[] {
-  const nameTexts = new Set(nameTerms.map((term) => term.text));
+function isSynonym(first: Term, second: Term): boolean {
+  return first.substance ? first.substance === second.substance : first.text === second.text;
+}
+
+function listCoveredFamilies(term: Term): Family[] {
   return familyNames
     .filter(({ names }) =>
       names
         .split(',')
         .flatMap(parseTerms)
-        .some((term) => nameTexts.has(term.text)),
+        .some((name) => isSynonym(name, term)),
     )
     .flatMap(({ families }) => families);
 }
@@ -50,7 +54,7 @@ export function findAvoidedIngredients(recipeTerms: Term[], avoid: string[]): st
   return parseAvoidList(avoid).filter((name) => {
     const nameTerms = parseTerms(name);
     const namedSubstances = listSubstances(nameTerms);
-    const families = listCoveredFamilies(nameTerms);
+    const families = nameTerms.flatMap(listCoveredFamilies);
     return (
       recipeText.includes(joinTerms(nameTerms)) ||
       recipeSubstances.some(

@@ -1,4 +1,4 @@
-import { listTerms, parseAdvice, type Sentence } from '@/domain/safety/mixtures/parseAdvice';
+import { listTerms, parseAdvice, parseName, type Sentence } from '@/domain/safety/mixtures/parseAdvice';
 import type { Substance } from '@/domain/safety/mixtures/substances/substance';
 import { hasCue, listSubstances, type Term } from '@/domain/safety/mixtures/terms';
 import { splitWords } from '@/domain/safety/mixtures/words';
@@ -35,7 +35,8 @@ function removeProductTypes(sentence: Sentence): Sentence {
 
 /** Parses each note apart from the name, so that "bleach (toxic)" is not read as a warning. */
 function parseIngredient({ name, amount }: RecipeContent['ingredients'][number]): Term[] {
-  return listTerms([...name.split(/[(,:–—]| - /), amount].flatMap(parseAdvice));
+  const [mainName = '', ...notes] = name.split(/[(,:–—]| - /);
+  return [...parseName(mainName), ...listTerms([...notes, amount].flatMap(parseAdvice))];
 }
 
 export function parseRecipe(recipe: RecipeContent): ParsedRecipe {

@@ -3,9 +3,9 @@ import type { Substance } from './substance';
 export const chemicals: Substance[] = [
   {
     names: `bleach, chlorine, chlorine bleach, chlorinated, hypochlorite, hypochlorous acid, naocl, naclo,
-      dichloroisocyanurate, trichloroisocyanuric acid, troclosene, nadcc, bleaching powder, bleaching liquid,
-      chlorinated lime, pool shock, javel, sterilising fluid, sterilizing fluid, sterilising tablet,
-      sterilizing tablet`,
+      dichloroisocyanurate, trichloroisocyanuric acid, troclosene, nadcc, bleaching powder,
+      bleaching liquid, chlorinated lime, pool shock, javel, sterilising fluid, sterilizing fluid,
+      sterilising tablet, sterilizing tablet`,
     families: ['chlorineBleach'],
   },
   {
@@ -19,9 +19,10 @@ export const chemicals: Substance[] = [
   },
   {
     // Percarbonate releases hydrogen peroxide in water: https://tr.wikidoc.org/index.php/Sodium_percarbonate
-    names: `oxygen bleach, oxygen-based bleach, oxygenated bleach, oxy bleach, oxygen cleaner, oxygen booster,
-      oxygen-based bleaching agent, active oxygen, non-chlorine bleach, chlorine-free bleach, color-safe bleach,
-      colour-safe bleach, peroxide bleach, percarbonate, perborate, sodium carbonate peroxide`,
+    names: `oxygen bleach, oxygen-based bleach, oxygenated bleach, oxy bleach, oxygen cleaner,
+      oxygen booster, oxygen-based bleaching agent, active oxygen, non-chlorine bleach,
+      chlorine-free bleach, color-safe bleach, colour-safe bleach, peroxide bleach, percarbonate, perborate,
+      sodium carbonate peroxide`,
     families: ['peroxide'],
   },
   {
@@ -42,15 +43,15 @@ export const chemicals: Substance[] = [
   { names: 'lactic acid, glycolic acid, formic acid, malic acid, gluconic acid', families: ['acid'] },
   {
     names: `hydrochloric acid, muriatic acid, hydrogen chloride, hcl, spirits of salt, sulfuric acid,
-      sulphuric acid, phosphoric acid, sulfamic acid, sulphamic acid, sulphamidic acid, nitric acid, oxalic acid,
-      hydrofluoric acid, methanesulfonic acid, sodium bisulfate, sodium bisulphate`,
+      sulphuric acid, phosphoric acid, sulfamic acid, sulphamic acid, sulphamidic acid, nitric acid,
+      oxalic acid, hydrofluoric acid, methanesulfonic acid, sodium bisulfate, sodium bisulphate`,
     families: ['strongAcid', 'acid'],
   },
   { names: 'acid, acidic, juice, wine', families: ['other'], possibleFamilies: ['acid'] },
   {
-    names: `rubbing alcohol, isopropyl alcohol, isopropanol, 2-propanol, propan-2-ol, ethanol, ethyl alcohol,
-      denatured alcohol, alcohol denat, methanol, surgical spirit, methylated spirit, meths, vodka, gin,
-      everclear`,
+    names: `rubbing alcohol, isopropyl alcohol, isopropanol, 2-propanol, propan-2-ol, ethanol,
+      ethyl alcohol, denatured alcohol, alcohol denat, methanol, surgical spirit, methylated spirit, meths,
+      vodka, gin, everclear`,
     families: ['alcohol'],
   },
   {
@@ -64,8 +65,8 @@ export const chemicals: Substance[] = [
     possibleFamilies: ['drainOpener'],
   },
   {
-    names: `baking soda, bicarbonate, bicarbonate of soda, bicarb, bi-carb, sodium hydrogen carbonate, nahco3,
-      bread soda, baking powder`,
+    names: `baking soda, bicarbonate, bicarbonate of soda, bicarb, bi-carb, sodium hydrogen carbonate,
+      nahco3, bread soda, baking powder`,
     families: ['carbonate'],
   },
   { names: 'washing soda, soda crystals, soda ash, sodium carbonate', families: ['carbonate'] },

@@ -57,6 +57,11 @@ export const products: Substance[] = [
     ...brandNames.split(', ').map((names) => ({ ...substance, names })),
   ]),
   {
+    names: `another drain opener, another drain cleaner, second drain opener, second drain cleaner,
+      different drain opener, different drain cleaner`,
+    families: ['drainOpener'],
+  },
+  {
     names: 'clorox, chlorox, cloralen, domestos, javex, milton, white king, parozone, janola',
     families: [],
     possibleFamilies: ['chlorineBleach'],
@@ -67,10 +72,11 @@ export const products: Substance[] = [
     possibleFamilies: ['peroxide'],
   },
   {
-    names: `all-purpose cleaner, multi-purpose cleaner, multipurpose cleaner, surface cleaner, bathroom cleaner,
-      kitchen cleaner, floor cleaner, shower cleaner, tile cleaner, cream cleaner, enzyme cleaner,
-      household cleaner, other cleaner, another cleaner, usual cleaner, regular cleaner, favorite cleaner,
-      favourite cleaner, all-purpose spray, bathroom spray, degreaser, stain remover, furniture polish`,
+    names: `all-purpose cleaner, multi-purpose cleaner, multipurpose cleaner, surface cleaner,
+      bathroom cleaner, kitchen cleaner, floor cleaner, shower cleaner, tile cleaner, cream cleaner,
+      enzyme cleaner, household cleaner, other cleaner, another cleaner, usual cleaner, regular cleaner,
+      favorite cleaner, favourite cleaner, all-purpose spray, bathroom spray, degreaser, stain remover,
+      furniture polish`,
     families: ['other'],
     isProductType: true,
   },

@@ -6,6 +6,7 @@ export type Family =
   | 'chlorineBleach'
   | 'citrus'
   | 'coconut'
+  | 'dishSoap'
   | 'disinfectant'
   | 'drainOpener'
   | 'essentialOil'
