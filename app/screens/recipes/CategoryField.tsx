@@ -1,6 +1,6 @@
 import { useField } from 'formik';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -12,9 +12,13 @@ import { appearanceByCategory } from './categoryAppearance';
 
 const LABEL = 'What needs cleaning?';
 
+/** Below this window width, the longest label fits a column only beside a smaller icon. */
+const MIN_REGULAR_WIDTH = 360;
+
 export function CategoryField(): ReactNode {
   const styles = useStyles();
   const [{ value }, , { setValue }] = useField<RecipeCategory>('category');
+  const iconSize = useWindowDimensions().width < MIN_REGULAR_WIDTH ? 28 : 40;
 
   return (
     <View style={styles.field}>
@@ -33,7 +37,7 @@ export function CategoryField(): ReactNode {
               style={styles.tile}
             >
               {isSelected && <View style={styles.selectionRing} />}
-              <IconTile icon={icon} tone={tone} size={38} />
+              <IconTile icon={icon} tone={tone} size={iconSize} />
               <Text variant="label">{label}</Text>
             </Touchable>
           );

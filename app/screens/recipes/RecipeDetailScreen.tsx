@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -9,6 +8,7 @@ import type { StackScreenProps } from '@/types/navigation';
 import { RecipeActions } from './RecipeActions';
 import { RecipeHeading } from './RecipeHeading';
 import { RecipeSections } from './RecipeSections';
+import { RecipeWarnings } from './RecipeWarnings';
 
 export function RecipeDetailScreen({ route }: StackScreenProps<'RecipeDetail'>): ReactNode {
   const { recipe } = route.params;
@@ -25,9 +25,7 @@ export function RecipeDetailScreen({ route }: StackScreenProps<'RecipeDetail'>):
   return (
     <Screen header={<StackHeader actions={shareButton} />} footer={<RecipeActions recipe={recipe} />}>
       <RecipeHeading recipe={recipe} />
-      {recipe.warnings.map((warning, index) => (
-        <Banner key={index} tone="warning" icon="alert" title={warning} />
-      ))}
+      {recipe.warnings.length > 0 && <RecipeWarnings warnings={recipe.warnings} />}
       <RecipeSections recipe={recipe} />
     </Screen>
   );

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { RecipeForm } from './RecipeForm';
@@ -32,9 +31,7 @@ export function RecipesScreen(): ReactNode {
   return (
     <ScreenFrame header={header}>
       <View style={segment === 'form' ? styles.visible : styles.hidden}>
-        <ScrollContent>
-          <RecipeForm />
-        </ScrollContent>
+        <RecipeForm />
       </View>
       {segment === 'saved' && <SavedRecipes onMakeRecipe={() => setSegment('form')} />}
     </ScreenFrame>
