@@ -1,7 +1,9 @@
-import { eq } from 'drizzle-orm';
-import type { ProductCheck } from '@/types/safety';
+import { eq, ne } from 'drizzle-orm';
+import type { ProductCheck, ProductLabel } from '@/types/safety';
 import type { Database } from './database';
 import { productChecks } from './schema';
+
+export type SavedProduct = Pick<ProductCheck, 'id' | 'productName' | 'labelText'>;
 
 /** Does nothing when a check with the same id is already saved. */
 export async function saveProductCheck(database: Database, check: ProductCheck): Promise<void> {
@@ -18,4 +20,14 @@ export async function isProductCheckSaved(database: Database, checkId: string): 
     .from(productChecks)
     .where(eq(productChecks.id, checkId));
   return rows.length > 0;
+}
+
+/** Returns each saved product once, however often it was checked, except those with the text of `label`. */
+export function listOtherProducts(database: Database, label: ProductLabel): Promise<SavedProduct[]> {
+  const { id, productName, labelText } = productChecks;
+  return database
+    .select({ id, productName, labelText })
+    .from(productChecks)
+    .where(ne(labelText, label.labelText))
+    .groupBy(productName, labelText);
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { getProductTitle } from '@/domain/safety/productTitle';
+import { getProductTitle } from '@/domain/safety/productCheck';
 import type { ProductCheck } from '@/types/safety';
 import { RatingSummary } from './RatingSummary';
 

@@ -1,7 +1,6 @@
-import { parseISO } from 'date-fns/parseISO';
-import { startOfWeek } from 'date-fns/startOfWeek';
-import { addDaysToDate, formatDate, toIsoDate } from '@/domain/calendar/isoDate';
+import { addDaysToDate, formatDate } from '@/domain/calendar/isoDate';
 import { getLogicalDate } from '@/domain/calendar/logicalDate';
+import { getWeekDates } from '@/domain/calendar/week';
 import type { IsoDate, Timestamp, Weekday } from '@/types/calendar';
 
 interface CalendarOptions {
@@ -18,13 +17,13 @@ interface DateSection<Entry> {
 
 function describeDate(
   date: IsoDate,
-  { today, firstWeekday }: CalendarOptions,
+  today: IsoDate,
+  weekDates: IsoDate[],
 ): { title: string; dateCaption?: string } {
   if (date >= today) return { title: 'Today' };
   if (date === addDaysToDate(today, -1)) return { title: 'Yesterday' };
-  const weekStart = toIsoDate(startOfWeek(parseISO(today), { weekStartsOn: firstWeekday }));
   return {
-    title: date >= weekStart ? 'This week' : formatDate(date, 'MMMM yyyy'),
+    title: weekDates.includes(date) ? 'This week' : formatDate(date, 'MMMM yyyy'),
     dateCaption: formatDate(date, 'EEE d MMM'),
   };
 }
@@ -32,12 +31,13 @@ function describeDate(
 /** Groups `entries`, which are sorted newest first, into Today, Yesterday, This week and months. */
 export function groupByDate<Entry extends { createdAt: Timestamp }>(
   entries: Entry[],
-  options: CalendarOptions,
+  { today, dayStartHour, firstWeekday }: CalendarOptions,
 ): DateSection<Entry>[] {
+  const weekDates = getWeekDates(today, firstWeekday);
   const sections: DateSection<Entry>[] = [];
   for (const entry of entries) {
-    const date = getLogicalDate(new Date(entry.createdAt), options.dayStartHour);
-    const { title, dateCaption } = describeDate(date, options);
+    const date = getLogicalDate(new Date(entry.createdAt), dayStartHour);
+    const { title, dateCaption } = describeDate(date, today, weekDates);
     const datedEntry = { ...entry, dateCaption };
     const lastSection = sections.at(-1);
     if (lastSection?.title === title) lastSection.data.push(datedEntry);

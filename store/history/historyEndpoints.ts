@@ -3,7 +3,7 @@ import { createQueryFn } from '@/store/createQueryFn';
 import { databaseApi } from '@/store/databaseApi';
 import type { HistoryEntry, HistoryFilter } from '@/types/history';
 
-const historyApi = databaseApi.injectEndpoints({
+export const historyApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     listHistory: build.infiniteQuery<HistoryEntry[], HistoryFilter, HistoryCursor>({
       infiniteQueryOptions: { initialPageParam: null, getNextPageParam: getNextCursor },

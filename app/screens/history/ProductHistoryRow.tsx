@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ProductCheckRow } from '@/components/safety/ProductCheckRow';
-import { getProductTitle } from '@/domain/safety/productTitle';
+import { getProductTitle } from '@/domain/safety/productCheck';
 import { useDeleteProductCheck } from '@/hooks/useDeleteProductCheck';
 import type { ProductCheck } from '@/types/safety';
 import { DeleteButton } from './DeleteButton';
