@@ -24,7 +24,7 @@ test('finishing a three-task routine from Today earns 45 points', async ({ page 
   await selectTab(page, 'Today');
 
   await getRow(page, 'Hallway').click();
-  await getButton(page, 'Checklist options').waitFor();
+  await getHeading(page, 'Hallway').waitFor();
   for (const title of taskTitles) await getTask(page, title).click();
   await getButton(page, 'Back').click();
 

@@ -2,14 +2,7 @@ import type { Page } from '@playwright/test';
 import { fillField, getButton, getHeading, selectTab } from '@/e2e/support/app';
 import { createChecklist, getTask } from '@/e2e/support/checklists';
 import { setDevControl } from '@/e2e/support/devMenu';
-import {
-  createRoutine,
-  getDay,
-  getRow,
-  openRoutines,
-  saveRoutine,
-  signUpOnMonday,
-} from '@/e2e/support/routines';
+import { createRoutine, getDay, getRow, saveRoutine, signUpOnMonday } from '@/e2e/support/routines';
 import { captureScreen, test } from './capture';
 
 const LONGEST_NAME = 'Everything in the upstairs bathroom before the guests arrive';
