@@ -91,8 +91,8 @@ export const cueDefinitions = [
   { cue: 'listSeparator', phrases: 'and, or, nor' },
   {
     cue: 'calcareousStone',
-    phrases:
-      'marble, travertine, limestone, lime stone, onyx, terrazzo, dolomite, alabaster, carrara, calacatta, stone',
+    phrases: `marble, travertine, limestone, lime stone, onyx, terrazzo, dolomite, alabaster, carrara,
+      calacatta, stone`,
   },
   {
     cue: 'equipment',

@@ -9,7 +9,10 @@ function removePluralEnding(word: string): string {
   return word.slice(0, /(ch|sh|x)es$/.test(word) ? -2 : -1);
 }
 
-/** Returns lowercase singular words without accents, and the tokens "(", ")" and ",". A colon or dash is ",". */
+/**
+ * Returns lowercase singular words without accents, and the tokens "(", ")" and ",".
+ * A colon or dash becomes ",".
+ */
 export function splitWords(text: string): string[] {
   const tokens = text
     .replace(/[™®]/g, ' ')

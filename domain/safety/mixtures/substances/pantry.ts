@@ -75,7 +75,8 @@ export const pantry: Substance[] = [
   { names: 'fabric softener, fabric conditioner, scent booster', families: ['fragrance'] },
   { names: 'essential oil, aromatherapy oil, scented oil, eo, eos', families: essentialOilFamilies },
   {
-    names: `limonene, bergamot, ${buildOilNames('citrus, lemon, lime, orange, grapefruit, tangerine, bergamot')}`,
+    names: `limonene, bergamot,
+      ${buildOilNames('citrus, lemon, lime, orange, grapefruit, tangerine, bergamot')}`,
     families: ['citrus', ...essentialOilFamilies],
   },
   ...aromaticPlants.map((plantNames) => ({
