@@ -43,6 +43,7 @@ test('recipe detail and Saved', async ({ page }) => {
     await getButton(page, 'Generate').click();
   }
   await getButton(page, 'Save').click();
+  await getButton(page, 'Saved').waitFor();
   await captureScreen(page, 'recipe-detail-saved');
   await getButton(page, 'Back').click();
   await selectTab(page, 'Saved');
@@ -52,6 +53,7 @@ test('recipe detail and Saved', async ({ page }) => {
 test('Saved without recipes', async ({ page }) => {
   await setDevControl(page, 'Database', 'failing');
   await selectTab(page, 'Saved');
+  await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'recipes-saved-error');
   await setDevControl(page, 'Database', 'stalled');
   await getButton(page, 'Try again').click();
@@ -59,5 +61,6 @@ test('Saved without recipes', async ({ page }) => {
   await page.reload();
   await selectTab(page, 'Recipes');
   await selectTab(page, 'Saved');
+  await getButton(page, 'Make a recipe').waitFor();
   await captureScreen(page, 'recipes-saved-empty');
 });
