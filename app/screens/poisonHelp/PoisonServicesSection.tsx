@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import type { PoisonServices } from '@/domain/safety/poisonLines';
@@ -16,7 +16,11 @@ export function PoisonServicesSection({
       {lines.map(({ name, phoneNumber, detail }) => (
         <CallButton key={phoneNumber} tone="primary" title={name} phoneNumber={phoneNumber} detail={detail} />
       ))}
-      {advice && lines.length === 0 ? <Banner tone="primary" icon="phone" title={advice} /> : null}
+      {advice && lines.length === 0 ? (
+        <Card>
+          <Text variant="rowTitle">{advice}</Text>
+        </Card>
+      ) : null}
       {advice && lines.length > 0 ? <Text variant="caption">{advice}</Text> : null}
     </>
   );
