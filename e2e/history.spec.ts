@@ -53,7 +53,7 @@ test('deleting a scan keeps its checklist on Today', async ({ page }) => {
   await signUp(page);
   await submitScan(page, { roomName: 'Kitchen' });
   await allowAi(page);
-  await getButton(page, 'Checklist options').waitFor();
+  await getButton(page, 'More options').waitFor();
   await getButton(page, 'Back').click();
   await getButton(page, 'History').click();
 

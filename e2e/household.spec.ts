@@ -43,3 +43,26 @@ test('a result names a saved product that it must never be mixed with', async ({
   await expect(getHeading(page, 'Never mix with')).toBeVisible();
   await expect(getVisibleText(page, bleach.productName)).toBeVisible();
 });
+
+test('the recipe form starts with the household’s ingredients to avoid', async ({ page }) => {
+  await signUp(page);
+  await selectOccupants(page, ['Cat']);
+
+  await selectTab(page, 'Recipes');
+
+  await expect(getButton(page, 'Remove essential oils')).toBeVisible();
+});
+
+test('a household ingredient that the user removes is not sent', async ({ page }) => {
+  await signUp(page);
+  await selectOccupants(page, ['Cat', 'Fish']);
+  await selectTab(page, 'Recipes');
+  await page.getByRole('radio', { name: 'Glass' }).click();
+  const request = page.waitForRequest('**/ai/recipe');
+
+  await getButton(page, 'Remove essential oils').click();
+  await getButton(page, 'Generate').click();
+  await allowAi(page);
+
+  expect((await request).postDataJSON().avoid).toEqual(['bleach']);
+});

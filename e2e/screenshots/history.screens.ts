@@ -22,7 +22,7 @@ test('history with entries', async ({ page, context }) => {
   await signUp(page);
   await submitScan(page, { roomName: 'The little room behind the back stairway' });
   await allowAi(page);
-  await getButton(page, 'Checklist options').click();
+  await getButton(page, 'More options').click();
   await getButton(page, 'Delete checklist').click();
   await getButton(page, 'Delete checklist').click();
   for (const product of [ammoniaSpray, bleach]) {

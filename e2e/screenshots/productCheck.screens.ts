@@ -44,9 +44,15 @@ test('safety result', async ({ page }) => {
   await getButton(page, 'Back').click();
   await captureScreen(page, 'product-checked');
 
-  await submitLabel(page, ammoniaSpray);
+  await submitLabel(page, {
+    productName: 'Floor cleaner',
+    labelText: 'Ingredients: Water, Perfume, Zorbexium.',
+  });
   await getButton(page, 'Save to history').waitFor();
   await captureScreen(page, 'result-caution');
+  await getButton(page, 'Back').click();
+
+  await submitLabel(page, ammoniaSpray);
   await saveAndCloseResult(page);
   await selectOccupants(page, ['Cat']);
   await submitLabel(page, { ...bleach, labelText: `${bleach.labelText}\nCauses severe skin burns.` });

@@ -8,7 +8,7 @@ export const bleach = {
 
 export const ammoniaSpray = {
   productName: 'Glass spray',
-  labelText: 'Ingredients: Water, Ammonium hydroxide, Zorbexium.',
+  labelText: 'Ingredients: Water, Ammonium hydroxide.',
 };
 
 /** Finds a rating card of the Safety result by a name such as "Pets: Avoid". */

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { deleteChecklist } from '@/storage/checklists';
+import { PAGE_SIZE } from '@/storage/paging';
 import { productChecks } from '@/storage/schema';
 import { insertPendingScan, insertProductCheck } from '@/testing/history';
 import { pressButton, renderSignedInApp, selectTab } from '@/testing/renderApp';
@@ -81,6 +82,18 @@ describe('History', () => {
     await pressButton('Undo');
 
     expect(await database.select().from(productChecks)).toEqual([check]);
+  });
+
+  it('reports a later page that fails to load', async () => {
+    const { database, services } = await renderSignedInApp();
+    for (let index = 0; index <= PAGE_SIZE; index += 1) await insertProductCheck(database);
+    await openHistory();
+    const sectionHeading = await screen.findByRole('heading', { name: 'Today' });
+    services.controls.database = 'failing';
+
+    fireEvent(sectionHeading, 'endReached');
+
+    expect(await screen.findByText('We couldn’t load this')).toBeOnTheScreen();
   });
 
   it('loads on Try again after a database error', async () => {
