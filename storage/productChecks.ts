@@ -1,4 +1,4 @@
-import { eq, ne } from 'drizzle-orm';
+import { desc, eq, max, ne } from 'drizzle-orm';
 import type { ProductCheck, ProductLabel } from '@/types/safety';
 import type { Database } from './database';
 import { productChecks } from './schema';
@@ -22,12 +22,13 @@ export async function isProductCheckSaved(database: Database, checkId: string): 
   return rows.length > 0;
 }
 
-/** Returns each saved product once, however often it was checked, except those with the text of `label`. */
+/** Returns each saved product once, most recently checked first, except those with the text of `label`. */
 export function listOtherProducts(database: Database, label: ProductLabel): Promise<SavedProduct[]> {
   const { id, productName, labelText } = productChecks;
   return database
     .select({ id, productName, labelText })
     .from(productChecks)
     .where(ne(labelText, label.labelText))
-    .groupBy(productName, labelText);
+    .groupBy(productName, labelText)
+    .orderBy(desc(max(productChecks.createdAt)));
 }

@@ -21,7 +21,7 @@ function LabelReadBanner({
       tone="primary"
       icon="text-recognition"
       title={title}
-      message="If it wraps round the bottle, add a photo of the rest."
+      message="Wraps round the bottle? Add the rest."
     >
       <ButtonRow>
         <Button

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { RatingSummary } from '@/components/safety/RatingSummary';
+import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -8,7 +9,12 @@ import { SafetyDisclaimer } from './SafetyDisclaimer';
 import { UnknownIngredients } from './UnknownIngredients';
 import { WarningRow } from './WarningRow';
 
-export function PartialCheckSection({ partialCheck }: { partialCheck: PartialCheck }): ReactNode {
+interface PartialCheckSectionProps {
+  partialCheck: PartialCheck;
+  onRetry: () => Promise<unknown>;
+}
+
+export function PartialCheckSection({ partialCheck, onRetry }: PartialCheckSectionProps): ReactNode {
   const { petRating, childRating, warnings, unknownIngredients } = partialCheck;
   return (
     <>
@@ -29,7 +35,9 @@ export function PartialCheckSection({ partialCheck }: { partialCheck: PartialChe
         ))}
       </ListCard>
       <UnknownIngredients names={unknownIngredients} />
-      <SafetyDisclaimer />
+      <SafetyDisclaimer>
+        <Button label="Try again" icon="refresh" onPress={onRetry} />
+      </SafetyDisclaimer>
     </>
   );
 }

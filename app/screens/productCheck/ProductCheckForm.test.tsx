@@ -123,6 +123,21 @@ describe('the product form', () => {
     expect(screen.queryByText('Pets: Safe')).not.toBeOnTheScreen();
   });
 
+  it.each([
+    ['Add more of this label', `${MILD_LABEL}\n${BLEACH_LABEL}`],
+    ['Check another product', BLEACH_LABEL],
+  ])('after "%s" and a photo, holds %j', async (buttonName, expectedText) => {
+    const { services } = await openProductForm();
+    services.textRecognizer.recognizeText = async () => BLEACH_LABEL;
+    await submitLabel(MILD_LABEL);
+    await pressButton('Back');
+
+    await pressButton(buttonName);
+    await pressButton('Take a photo');
+
+    expect(screen.getByLabelText('Label text')).toHaveProp('value', expectedText);
+  });
+
   it('restores a cleared label on Undo', async () => {
     await openProductForm();
     await fillField('Label text', BLEACH_LABEL);

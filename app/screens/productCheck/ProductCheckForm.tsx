@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { FormikProvider, useFormik } from 'formik';
-import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { FormikProvider } from 'formik';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { ProductCheckRow } from '@/components/safety/ProductCheckRow';
 import { Button } from '@/components/ui/Button';
@@ -9,49 +8,22 @@ import { FailureBanner } from '@/components/ui/FailureBanner';
 import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
 import { useShowToast } from '@/context/ToastContext';
-import { labelFormSchema } from '@/domain/safety/labelFormSchema';
-import { toProductLabel } from '@/domain/safety/productCheck';
-import { useAppDispatch } from '@/hooks/useStore';
-import { checkProduct, type ProductCheckOutcome } from '@/store/productChecks/checkProduct';
-import type { ProductCheck } from '@/types/safety';
 import { LabelPhotoField } from './LabelPhotoField';
 import { PartialCheckSection } from './PartialCheckSection';
 import { useLabelReader } from './useLabelReader';
-
-const initialValues = { labelText: '', productName: '' };
-
-type FormValues = typeof initialValues;
+import { useProductCheckForm } from './useProductCheckForm';
 
 /** The values stay after a check, so that the user can correct a misread word and check again. */
 export function ProductCheckForm({ initialPhotoUri }: { initialPhotoUri?: string }): ReactNode {
-  const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const [submission, setSubmission] = useState<{ values: FormValues; outcome: ProductCheckOutcome }>();
-  const form = useFormik({ initialValues, validationSchema: labelFormSchema, onSubmit: submitLabel });
+  const { form, outcome, clearOutcome } = useProductCheckForm();
   const reader = useLabelReader(initialPhotoUri, appendLabelText);
-  // An outcome describes the submitted values only, so any edit hides it.
-  const outcome = submission?.values === form.values ? submission.outcome : null;
 
   function appendLabelText(text: string): void {
     void form.setValues((values) => ({ ...values, labelText: `${values.labelText}\n${text}`.trim() }));
   }
 
-  function showResult(check: ProductCheck): void {
-    const openResult = () => navigation.navigate('SafetyResult', { check });
-    if (navigation.isFocused()) openResult();
-    else
-      showToast({ message: 'Your product check is ready', action: { label: 'Open', onPress: openResult } });
-  }
-
-  async function submitLabel(values: FormValues): Promise<void> {
-    Keyboard.dismiss();
-    const nextOutcome = await dispatch(checkProduct(toProductLabel(labelFormSchema.cast(values))));
-    setSubmission({ values, outcome: nextOutcome });
-    if (nextOutcome.ok) showResult(nextOutcome.check);
-  }
-
-  function clearForm(): void {
+  function clearWithUndo(): void {
     const { values } = form;
     form.resetForm();
     reader.resetStatus();
@@ -63,12 +35,11 @@ export function ProductCheckForm({ initialPhotoUri }: { initialPhotoUri?: string
 
   return (
     <FormikProvider value={form}>
-      {outcome?.ok ? (
+      {!outcome && <LabelPhotoField reader={reader} />}
+      {outcome?.ok && (
         <ListCard>
           <ProductCheckRow check={outcome.check} />
         </ListCard>
-      ) : (
-        <LabelPhotoField reader={reader} />
       )}
       <FormTextField
         name="labelText"
@@ -78,26 +49,40 @@ export function ProductCheckForm({ initialPhotoUri }: { initialPhotoUri?: string
         autoCorrect={false}
         style={styles.labelText}
       />
-      <FormTextField name="productName" label="Product name (optional)" enterKeyHint="done" />
-      {outcome?.ok === false && <FailureBanner failure={outcome.failure} />}
-      {outcome?.ok === false && <PartialCheckSection partialCheck={outcome.partialCheck} />}
-      {!outcome?.ok && (
-        <Button
-          label={outcome ? 'Try again' : 'Check this product'}
-          icon={outcome ? 'refresh' : 'shield-search'}
-          onPress={form.submitForm}
-        />
+      <FormTextField
+        name="productName"
+        label="Product name (optional)"
+        placeholder="Such as oven cleaner"
+        enterKeyHint="done"
+      />
+      {outcome && !outcome.ok && (
+        <>
+          <FailureBanner failure={outcome.failure} />
+          <PartialCheckSection partialCheck={outcome.partialCheck} onRetry={form.submitForm} />
+        </>
       )}
-      {form.dirty && (
-        <Button
-          label={outcome ? 'Check another product' : 'Clear'}
-          variant={outcome?.ok ? 'primary' : 'text'}
-          isDisabled={form.isSubmitting}
-          onPress={clearForm}
-        />
+      {outcome ? (
+        <>
+          <Button
+            label="Check another product"
+            variant={outcome.ok ? 'primary' : 'secondary'}
+            onPress={clearWithUndo}
+          />
+          <Button label="Add more of this label" variant="text" onPress={clearOutcome} />
+        </>
+      ) : (
+        <>
+          <Button
+            label="Check this product"
+            icon="shield-search"
+            isBusy={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+          {form.dirty && <Button label="Clear" variant="text" onPress={clearWithUndo} />}
+        </>
       )}
       <Text variant="caption" color="textMuted" isCentered>
-        Photos are read on this phone, then deleted. Only the text goes to our AI provider.
+        Label photos are read on this phone and not kept. Only the text goes to our AI provider.
       </Text>
     </FormikProvider>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
@@ -9,6 +9,9 @@ import { getProductTitle, toProductLabel } from '@/domain/safety/productCheck';
 import { useListProductConflictsQuery } from '@/store/productChecks/productCheckEndpoints';
 import type { ProductCheck } from '@/types/safety';
 
+/** A longer list would push the flagged ingredients out of view. */
+const COLLAPSED_ROW_COUNT = 3;
+
 /** Names the saved products that must never be mixed with `check`. */
 export function ProductConflicts({ check }: { check: ProductCheck }): ReactNode {
   const {
@@ -16,6 +19,8 @@ export function ProductConflicts({ check }: { check: ProductCheck }): ReactNode 
     isError,
     refetch,
   } = useListProductConflictsQuery(toProductLabel(check));
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleConflicts = isExpanded ? conflicts : conflicts.slice(0, COLLAPSED_ROW_COUNT);
 
   if (isError) {
     return (
@@ -35,7 +40,7 @@ export function ProductConflicts({ check }: { check: ProductCheck }): ReactNode 
     <>
       <SectionHeading title="Never mix with" caption="From your saved products" />
       <ListCard>
-        {conflicts.map(({ product, harm }) => (
+        {visibleConflicts.map(({ product, harm }) => (
           <ListRow
             key={product.id}
             title={getProductTitle(product)}
@@ -43,6 +48,9 @@ export function ProductConflicts({ check }: { check: ProductCheck }): ReactNode 
             leading={<IconTile icon="flask-off-outline" tone="danger" />}
           />
         ))}
+        {visibleConflicts.length < conflicts.length && (
+          <Button label={`Show all ${conflicts.length}`} variant="text" onPress={() => setIsExpanded(true)} />
+        )}
       </ListCard>
     </>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { appearanceByRating } from '@/components/safety/ratingAppearance';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -7,6 +7,9 @@ import { labelByRating } from '@/domain/safety/ratingLabels';
 import { useColors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/layout';
 import type { LabelAssessment, Rating } from '@/types/safety';
+
+/** The narrowest window in which two "Caution" cards fit side by side in the title size. */
+const MIN_TITLE_WINDOW_WIDTH = 390;
 
 interface RatingCardProps {
   subject: string;
@@ -17,6 +20,7 @@ interface RatingCardProps {
 function RatingCard({ subject, subjectIcon, rating }: RatingCardProps): ReactNode {
   const { tone, icon } = appearanceByRating[rating];
   const backgroundColor = useColors()[`${tone}Surface`];
+  const { width } = useWindowDimensions();
   return (
     <View
       accessible
@@ -31,10 +35,10 @@ function RatingCard({ subject, subjectIcon, rating }: RatingCardProps): ReactNod
         </Text>
       </View>
       <View style={[styles.line, styles.rating]}>
-        <Text variant="title" color={tone}>
+        <Text variant={width >= MIN_TITLE_WINDOW_WIDTH ? 'title' : 'subtitle'} color={tone}>
           {labelByRating[rating]}
         </Text>
-        <Icon name={icon} color={tone} size={24} />
+        <Icon name={icon} color={tone} size={20} />
       </View>
     </View>
   );
@@ -59,10 +63,10 @@ const styles = StyleSheet.create({
     // Equal widths while both ratings fit, and one card per row when they do not.
     minWidth: '48%',
     gap: spacing.xs,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.lg,
     borderRadius: radius.card,
   },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   rating: { justifyContent: 'space-between' },
 });

@@ -29,18 +29,25 @@ function AdviceRow({ icon, text }: { icon: IconName; text: string }): ReactNode 
 }
 
 export function ReportSections({ report }: { report: SafetyReport }): ReactNode {
+  // Both lists are sorted worst first. The reason for an Avoid rating must precede lesser warnings.
+  const areFindingsFirst = report.findings[0]?.rating === 'avoid' && report.flagged[0]?.rating !== 'avoid';
+  const findingsSection = (
+    <Section title="What the label tells us">
+      {report.findings.map((finding, index) => (
+        <WarningRow key={index} {...finding} />
+      ))}
+    </Section>
+  );
+
   return (
     <>
+      {areFindingsFirst && findingsSection}
       <Section title="Flagged ingredients">
         {report.flagged.map(({ ingredient, reason, rating }, index) => (
           <WarningRow key={index} title={ingredient} reason={reason} rating={rating} />
         ))}
       </Section>
-      <Section title="What the label tells us">
-        {report.findings.map((finding, index) => (
-          <WarningRow key={index} {...finding} />
-        ))}
-      </Section>
+      {!areFindingsFirst && findingsSection}
       <UnknownIngredients names={report.unknownIngredients} />
       <Section title="What to look for">
         {report.lookFor.map((text, index) => (

@@ -42,6 +42,17 @@ describe('the Safety result', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('puts an Avoid finding above Caution flags', async () => {
+    const { database } = await renderSignedInApp();
+
+    await openSavedResult(database, {
+      flagged: [{ ingredient: 'Perfume', reason: 'Undisclosed.', rating: 'caution' }],
+      findings: [{ title: 'Causes burns', reason: 'The label says so.', rating: 'avoid' }],
+    });
+
+    expect(screen.getAllByText(/Perfume|Causes burns/)[0]).toHaveTextContent('Causes burns');
+  });
+
   it('has notes for the household’s occupants only', async () => {
     const { database } = await renderSignedInApp({ settings: { occupants: ['bird'] } });
 
@@ -61,6 +72,18 @@ describe('the Safety result', () => {
 
     expect(await screen.findByRole('heading', { name: 'Never mix with' })).toBeOnTheScreen();
     expect(screen.getByText('Glass spray')).toBeOnTheScreen();
+  });
+
+  it('expands a long list of conflicting products', async () => {
+    const { database } = await renderSignedInApp();
+    for (const productName of ['Spray 1', 'Spray 2', 'Spray 3', 'Spray 4']) {
+      await insertProductCheck(database, { productName, labelText: 'Water, Ammonium hydroxide' });
+    }
+    await openSavedResult(database, { labelText: 'Water, Sodium hypochlorite' });
+
+    await pressButton('Show all 4');
+
+    expect(screen.getAllByText(/^Spray/)).toHaveLength(4);
   });
 
   it('says when the saved products could not be compared', async () => {

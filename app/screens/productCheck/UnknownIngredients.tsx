@@ -12,7 +12,7 @@ export function UnknownIngredients({ names }: { names: string[] }): ReactNode {
       <Card>
         <Text variant="rowTitle">{joinCaption(...names)}</Text>
         <Text variant="caption" color="textMuted">
-          We can’t vouch for what we don’t know. If a word was misread, correct it and check again.
+          These aren’t in our table. If a word was misread, correct it and check again.
         </Text>
       </Card>
     </>

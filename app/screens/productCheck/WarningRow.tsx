@@ -5,12 +5,14 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/layout';
 import type { LabelFinding } from '@/types/safety';
 
-/** A flagged ingredient or a finding. The badge wraps under a long chemical name. */
+/** A flagged ingredient or a finding. At large text sizes the badge wraps under the title. */
 export function WarningRow({ title, reason, rating }: LabelFinding): ReactNode {
   return (
     <View style={styles.row}>
       <View style={styles.heading}>
-        <Text variant="rowTitle">{title}</Text>
+        <Text variant="rowTitle" style={styles.title}>
+          {title}
+        </Text>
         <RatingBadge rating={rating} />
       </View>
       <Text variant="caption" color="textMuted">
@@ -22,11 +24,6 @@ export function WarningRow({ title, reason, rating }: LabelFinding): ReactNode {
 
 const styles = StyleSheet.create({
   row: { gap: 2, paddingVertical: spacing.md },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  title: { flexGrow: 1, flexBasis: '62%' },
 });
