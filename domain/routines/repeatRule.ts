@@ -56,7 +56,7 @@ export function getStartDateOptions(pattern: RepeatPattern, today: IsoDate): Iso
   );
 }
 
-function describeRepeatDays(repeatDays: Weekday[], firstWeekday: Weekday): string {
+export function describeRepeatDays(repeatDays: Weekday[], firstWeekday: Weekday): string {
   const namedSet = namedDaySets.find(
     ({ weekdays }) =>
       weekdays.length === repeatDays.length && weekdays.every((day) => repeatDays.includes(day)),

@@ -16,6 +16,10 @@ async function addReadyMadeRoutine(page: Page, name: string) {
   await saveRoutine(page);
 }
 
+async function waitForToastToHide(page: Page) {
+  await page.getByRole('status').waitFor({ state: 'hidden' });
+}
+
 test.beforeEach(({ page }) => signUpOnMonday(page));
 
 test('Plan and Routines while empty', async ({ page }) => {
@@ -43,7 +47,7 @@ test('Plan and Routines in use', async ({ page }) => {
   await getButton(page, 'Start Bins out').click();
   await getTask(page, 'Dust').click();
   await getButton(page, 'Back').click();
-  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await waitForToastToHide(page);
   await captureScreen(page, 'routines');
   await getRow(page, 'Weekend reset').click();
   await captureScreen(page, 'routine-editor');
@@ -72,6 +76,7 @@ test('the longest text, with reminders off', async ({ page }) => {
     reminderTime: '18:30',
     taskTitles: [LONGEST_TASK],
   });
+  await waitForToastToHide(page);
   await captureScreen(page, 'routines-reminders-off');
   await getRow(page, LONGEST_NAME).click();
   await page.getByRole('radio', { name: '4 weeks' }).click();
@@ -82,6 +87,7 @@ test('the longest text, with reminders off', async ({ page }) => {
   await getButton(page, 'Change day or note').click();
   await fillField(page, 'Note (optional)', LONGEST_NOTE);
   await getButton(page, 'Save changes').click();
+  await waitForToastToHide(page);
   await captureScreen(page, 'plan-long');
 });
 
@@ -98,6 +104,9 @@ test('reminder settings and a pause', async ({ page }) => {
   await captureScreen(page, 'today-paused');
   await selectTab(page, 'Plan');
   await captureScreen(page, 'plan-paused');
+  await selectTab(page, 'Profile');
+  await getRow(page, 'Paused').click();
+  await captureScreen(page, 'pause-edit');
 });
 
 test('Plan while the database fails or stalls', async ({ page }) => {

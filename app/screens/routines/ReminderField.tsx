@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/context/ServicesContext';
 import { formatTimeOfDay } from '@/domain/calendar/timeOfDay';
+import { describeRepeatDays } from '@/domain/routines/repeatRule';
 import { spacing } from '@/theme/layout';
 import type { TimeOfDay } from '@/types/calendar';
 import type { RoutineFormValues } from './routineFormValues';
@@ -22,7 +23,7 @@ export function ReminderField(): ReactNode {
 
   function describeReminder(): string {
     if (!reminderTime) return 'None';
-    return repeatDays.length > 0 ? 'On its days' : 'When planned';
+    return repeatDays.length > 0 ? describeRepeatDays(repeatDays, locale.getFirstWeekday()) : 'When planned';
   }
 
   function renderTimeControls(time: TimeOfDay): ReactNode {
