@@ -11,6 +11,7 @@ import { createStylesHook } from '@/theme/createStylesHook';
 import { spacing } from '@/theme/layout';
 import { ControlChoice } from './ControlChoice';
 import { RecordedList } from './RecordedList';
+import { SampleDataButton } from './SampleDataButton';
 
 export interface DevMenuProps {
   services: DevServices;
@@ -41,6 +42,7 @@ export function DevMenu({ services, onClose }: DevMenuProps): ReactNode {
         title={modelStatus}
         message={`Test login: ${testLogin.email} / ${testLogin.password}`}
       />
+      <SampleDataButton services={services} />
       <ControlChoice title="AI scenario" controls={controls} name="aiScenario" options={AI_SCENARIOS} />
       <ControlChoice title="Camera" controls={controls} name="camera" options={PERMISSION_MODES} />
       <ControlChoice
