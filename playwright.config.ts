@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { offlineExpoEnvironment } from './dev/scripts/offlineExpoEnvironment';
 import { API_PORT, API_URL, DATABASE_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/addresses';
@@ -23,7 +24,7 @@ export default defineConfig({
   webServer: [
     {
       command: 'npx tsx dev/main.ts',
-      cwd: 'server',
+      cwd: resolve('server'),
       url: `${API_URL}/health`,
       env: {
         DATABASE_URL,
@@ -35,6 +36,7 @@ export default defineConfig({
     },
     {
       command: `npx expo export --platform web dev && npx sirv dev/dist --host localhost --port ${PREVIEW_PORT} --quiet`,
+      cwd: resolve(),
       url: PREVIEW_URL,
       env: offlineExpoEnvironment,
       timeout: 600_000,

@@ -21,6 +21,13 @@ async function getFullSize(page: Page) {
   return { ...regularSize, height: Math.min(regularSize.height + overflow, MAX_FULL_HEIGHT) };
 }
 
+function waitUntilIdle(page: Page) {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 500 }))),
+  );
+}
+
 async function saveVariant(
   page: Page,
   fileName: string,
@@ -28,11 +35,9 @@ async function saveVariant(
   size: typeof regularSize,
 ) {
   await page.setViewportSize(size);
+  await waitUntilIdle(page);
   await page.emulateMedia({ colorScheme });
-  await page.evaluate(
-    () =>
-      new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 500 }))),
-  );
+  await waitUntilIdle(page);
   await page.screenshot({
     path: `screenshots/${fileName}.png`,
     style: '[aria-label="Dev menu"] { display: none }',

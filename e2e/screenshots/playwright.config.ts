@@ -1,4 +1,3 @@
-import { resolve } from 'node:path';
 import { defineConfig } from '@playwright/test';
 import baseConfig from '@/playwright.config';
 
@@ -8,5 +7,4 @@ export default defineConfig({
   testMatch: '*.screens.ts',
   timeout: 600_000,
   use: { ...baseConfig.use, contextOptions: { reducedMotion: 'reduce' } },
-  webServer: baseConfig.webServer.map((server) => ({ ...server, cwd: resolve(server.cwd ?? '.') })),
 });
