@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getHeading, getVisibleText, selectTab, signUp } from './support/app';
+import { getButton, getHeading, selectTab, signUp } from './support/app';
 import { setDevControl } from './support/devMenu';
 import { bleach, getRating, saveAndCloseResult, submitLabel } from './support/productChecks';
 import { allowAi, submitScan } from './support/scans';
