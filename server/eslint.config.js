@@ -14,6 +14,6 @@ export default defineConfig([
   },
   {
     files: ['src/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: ['**/dev/*', '**/test/*'] }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: ['**/dev/*', '**/test/*', '**/bench/*'] }] },
   },
 ]);

@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { connectDatabase, migrateDatabase, type Database } from '../src/db/connection.ts';
 import { replaceDatabaseName } from './databaseUrl.ts';
 
-async function createDatabaseIfMissing(databaseUrl: string, logger: Logger): Promise<void> {
+export async function createDatabaseIfMissing(databaseUrl: string, logger: Logger): Promise<void> {
   const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
   const maintenance = await connectDatabase(replaceDatabaseName(databaseUrl, 'postgres'), logger);
   try {

@@ -6,6 +6,7 @@ const httpUrl = z.url({ protocol: /^https?$/ });
 
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_TIMEOUT_MS: positiveInteger.default(10_000),
   HOST: z.string().optional(),
   PORT: nonNegativeInteger.max(65_535).default(3000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

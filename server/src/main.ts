@@ -11,6 +11,7 @@ import {
   parseModelConfig,
 } from './config.ts';
 import { connectDatabase } from './db/connection.ts';
+import { verifySchema } from './db/verifySchema.ts';
 import type { Dependencies } from './dependencies.ts';
 import { createLogger } from './logger.ts';
 import { createSmtpMailer } from './mail/mailer.ts';
@@ -34,7 +35,8 @@ await runEntryPoint(async () => {
     }),
     appleTokenClient: appleConfig && (await createAppleTokenClient(appleConfig, APPLE_ORIGIN)),
     mailer: mailConfig && createSmtpMailer(mailConfig),
-    database: await connectDatabase(config.DATABASE_URL, logger),
+    database: await connectDatabase(config.DATABASE_URL, logger, config.DATABASE_TIMEOUT_MS),
   };
+  await verifySchema(dependencies.database);
   await runServer(createApp(dependencies), dependencies);
 });

@@ -20,11 +20,12 @@ export const errorResponses = { default: describeJsonResponse('The request faile
 
 export const bearerSecurity = [{ bearerAuth: [] }];
 
-/** Text typed by a user. PostgreSQL rejects NUL, and AI providers reject lone surrogates. */
-export const userTextSchema = z
+/** PostgreSQL rejects NUL, and a lone surrogate has no UTF-8 encoding. */
+export const wellFormedStringSchema = z
   .string()
-  .trim()
   .refine((text) => !/[\0\p{Surrogate}]/u.test(text), 'Must not contain NUL or a lone surrogate');
+
+export const userTextSchema = wellFormedStringSchema.trim();
 
 /**
  * Creates a router that reports the first invalid field as `invalid_request`. `userMessageByField` has the

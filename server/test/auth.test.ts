@@ -1,4 +1,7 @@
+import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { hashPassword } from '../src/auth/hashes.ts';
+import { runInTransaction } from '../src/db/connection.ts';
 import { sessions, users } from '../src/db/schema.ts';
 import { credentials } from './support/apiClient.ts';
 import { selectAllRows } from './support/testDatabase.ts';
@@ -8,6 +11,13 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 
 function setSessionIdleDays(dayCount: number) {
   return database.update(sessions).set({ lastUsedAt: new Date(Date.now() - dayCount * DAY_MS) });
+}
+
+async function countBlockedQueries() {
+  const { rowCount } = await database.execute(
+    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+  return rowCount;
 }
 
 describe('POST /auth/signup', () => {
@@ -82,6 +92,20 @@ describe('POST /auth/login', () => {
     const response = await server.sendRequest('POST', '/auth/login', { body });
 
     expect(response.status).toBe(200);
+  });
+
+  it('rejects a password that is replaced during its verification', async () => {
+    const server = await startTestServer();
+    await server.signUp();
+
+    const { pendingLogin } = await runInTransaction(database, async (transaction) => {
+      await transaction.update(users).set({ passwordHash: await hashPassword('replacement password') });
+      const pendingLogin = server.logIn();
+      await expect.poll(countBlockedQueries).toBe(1);
+      return { pendingLogin };
+    });
+
+    expect((await pendingLogin).status).toBe(401);
   });
 
   it.each([{ email: 'unknown@example.com' }, { password: 'wrong' }])(

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { parseConfig, parseModelConfig } from '../src/config.ts';
+import { parseAppleConfig, parseConfig, parseMailConfig, parseModelConfig } from '../src/config.ts';
 
 const DATABASE_URL = 'postgres://localhost/roomglint';
 
@@ -26,5 +26,23 @@ describe('parseModelConfig', () => {
     const environment = { AI_PROVIDER: 'openai-compatible', AI_MODEL: 'local-vision' };
 
     expect(() => parseModelConfig(environment)).toThrow('AI_BASE_URL');
+  });
+});
+
+describe('optional features', () => {
+  it('disables a feature whose variables are all empty', () => {
+    expect(parseMailConfig({ SMTP_URL: '', MAIL_FROM: ' ' })).toBeUndefined();
+  });
+
+  it('names the variable that a partly configured feature lacks', () => {
+    expect(() => parseMailConfig({ SMTP_URL: 'smtp://127.0.0.1' })).toThrow('MAIL_FROM: Must be set');
+  });
+
+  it('restores escaped line breaks in APPLE_PRIVATE_KEY', () => {
+    const identifiers = { APPLE_BUNDLE_ID: 'com.example.app', APPLE_TEAM_ID: 'TEAM', APPLE_KEY_ID: 'KEY' };
+
+    const config = parseAppleConfig({ ...identifiers, APPLE_PRIVATE_KEY: 'first\\nsecond' });
+
+    expect(config.APPLE_PRIVATE_KEY).toBe('first\nsecond');
   });
 });

@@ -60,6 +60,78 @@ describe('sign-up limit', () => {
   });
 });
 
+describe('client address', () => {
+  it.each([
+    ['two addresses in one IPv6 /64', '2001:db8:0:1::1', '2001:DB8:0:1:ffff:ffff:ffff:ffff', 429],
+    ['two IPv6 /64 networks', '2001:db8:0:1::1', '2001:db8:0:2::1', 201],
+    ['an IPv4 address and its IPv6 mapping', '192.0.2.1', '::ffff:192.0.2.1', 429],
+    ['two mapped IPv4 addresses', '::ffff:192.0.2.1', '::ffff:192.0.2.2', 201],
+    ['two entries that are not IP addresses', 'first', 'second', 429],
+  ])('applies the limit to %s', async (_description, firstAddress, secondAddress, expectedStatus) => {
+    const server = await startTestServer({
+      environment: { SIGNUPS_PER_ADDRESS: '1', TRUSTED_PROXY_COUNT: '1' },
+    });
+    await sendForwardedSignUp(server, credentials, firstAddress);
+
+    expect((await sendForwardedSignUp(server, otherCredentials, secondAddress)).status).toBe(expectedStatus);
+  });
+});
+
+describe('platform sign-in limits', () => {
+  it('counts a rejected token as a login attempt', async () => {
+    const server = await startTestServer({ environment: { LOGIN_ATTEMPTS_PER_ADDRESS: '1' } });
+    await server.signInWithPlatform({ identityToken: 'invalid' });
+
+    expect((await server.signInWithPlatform()).status).toBe(429);
+  });
+
+  it('counts a new account as a sign-up', async () => {
+    const server = await startTestServer({ environment: { SIGNUPS_PER_ADDRESS: '1' } });
+    await server.signInWithPlatform({ identityToken: 'fake:first' });
+
+    expect((await server.signInWithPlatform({ identityToken: 'fake:second' })).status).toBe(429);
+  });
+
+  it('does not count an existing account as a sign-up', async () => {
+    const server = await startTestServer({ environment: { SIGNUPS_PER_ADDRESS: '1' } });
+    await server.signInWithPlatform();
+
+    expect((await server.signInWithPlatform()).status).toBe(200);
+  });
+});
+
+describe('password reset limits', () => {
+  it('sends at most five codes a day to one e-mail address', async () => {
+    const server = await startTestServer();
+    await server.signUp();
+
+    await Promise.all(Array.from({ length: 8 }, () => server.requestPasswordReset()));
+
+    expect(server.sentMessages).toHaveLength(5);
+  });
+
+  it('limits an unknown e-mail address too', async () => {
+    const server = await startTestServer({ environment: { PASSWORD_RESETS_PER_EMAIL: '1' } });
+    await server.requestPasswordReset('unknown@example.com');
+
+    expect((await server.requestPasswordReset('unknown@example.com')).status).toBe(429);
+  });
+
+  it('counts requests for different e-mail addresses from one client address', async () => {
+    const server = await startTestServer({ environment: { PASSWORD_RESETS_PER_ADDRESS: '1' } });
+    await server.requestPasswordReset('first@example.com');
+
+    expect((await server.requestPasswordReset('second@example.com')).status).toBe(429);
+  });
+
+  it('counts a guessed code as a login attempt', async () => {
+    const server = await startTestServer({ environment: { LOGIN_ATTEMPTS_PER_ADDRESS: '1' } });
+    await server.confirmPasswordReset('000000');
+
+    expect((await server.confirmPasswordReset('000001')).status).toBe(429);
+  });
+});
+
 describe('daily AI limit', () => {
   const environment = { AI_REQUESTS_PER_USER: '1' };
 

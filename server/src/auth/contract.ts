@@ -1,8 +1,14 @@
 import { createRoute, z } from '@hono/zod-openapi';
-import { bearerSecurity, describeJsonRequest, describeJsonResponse, errorResponses } from '../openApi.ts';
+import {
+  bearerSecurity,
+  describeJsonRequest,
+  describeJsonResponse,
+  errorResponses,
+  wellFormedStringSchema,
+} from '../openApi.ts';
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
-const passwordSchema = z.string().max(128);
+const passwordSchema = wellFormedStringSchema.max(128);
 export const newPasswordSchema = passwordSchema.min(8);
 
 export const credentialMessageByField = {

@@ -12,17 +12,22 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-const TCP_KEEP_ALIVE_DELAY_MS = 10_000;
 const casing = 'snake_case';
 const migrationsDirectory = fileURLToPath(new URL('../../drizzle', import.meta.url));
 
-/** Opens a connection pool, and throws a StartupError when the database does not answer. */
-export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
+/**
+ * Opens a connection pool, and throws a StartupError when the database does not answer. `queryTimeoutMs`
+ * discards a connection that stops answering without closing, as in a failover.
+ */
+export async function connectDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  queryTimeoutMs?: number,
+): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: TCP_KEEP_ALIVE_DELAY_MS,
+    query_timeout: queryTimeoutMs,
   });
   // An `error` event with no listener ends the process. The pool emits it for an idle connection only, so
   // a connection that is checked out for a transaction needs its own listener.
@@ -53,9 +58,13 @@ export async function runInTransaction<Result>(
     throw new PoolCheckoutError('No connection is available for the transaction', { cause });
   });
   try {
-    return await drizzle({ client, casing }).transaction(runStatements);
-  } finally {
+    const result = await drizzle({ client, casing }).transaction(runStatements);
     client.release();
+    return result;
+  } catch (error) {
+    // `true` destroys the connection, because its ROLLBACK may have failed too.
+    client.release(true);
+    throw error;
   }
 }
 

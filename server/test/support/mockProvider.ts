@@ -69,11 +69,11 @@ export async function startMockProvider(
       return createResponse(context.req.raw);
     }),
   );
-  const model = createModel({
+  const modelConfig = {
     AI_PROVIDER: provider.name,
     AI_MODEL: provider.modelId,
     AI_API_KEY: 'test-key',
     AI_BASE_URL: url,
-  });
-  return { model, requestBodies };
+  };
+  return { model: createModel(modelConfig), modelConfig, requestBodies };
 }

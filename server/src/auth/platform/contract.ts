@@ -1,19 +1,22 @@
 import { createRoute, z } from '@hono/zod-openapi';
-import { describeJsonRequest, describeJsonResponse, errorResponses } from '../../openApi.ts';
+import {
+  describeJsonRequest,
+  describeJsonResponse,
+  errorResponses,
+  wellFormedStringSchema,
+} from '../../openApi.ts';
 import { sessionSchema } from '../contract.ts';
 import { PROVIDERS } from './providers.ts';
 
 const platformSignInRequestSchema = z
   .object({
     provider: z.enum(PROVIDERS),
-    identityToken: z.string().min(1).max(8192),
-    nonce: z
-      .string()
+    identityToken: wellFormedStringSchema.min(1).max(8192),
+    nonce: wellFormedStringSchema
       .max(256)
       .optional()
       .openapi({ description: 'Required for Apple: the value passed to its sign-in request, unhashed' }),
-    authorizationCode: z
-      .string()
+    authorizationCode: wellFormedStringSchema
       .max(1024)
       .optional()
       .openapi({ description: 'From Apple; lets the server revoke the grant on account deletion' }),
