@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-const positiveInteger = z.coerce.number().int().positive();
+/** A timer with a longer delay fires after 1 ms. */
+const MAX_INT32 = 2 ** 31 - 1;
+
+const positiveInteger = z.coerce.number().int().positive().max(MAX_INT32);
 const nonNegativeInteger = z.coerce.number().int().nonnegative();
 const httpUrl = z.url({ protocol: /^https?$/ });
 

@@ -26,6 +26,7 @@ async function bindPort(server: Server, { HOST, PORT }: Config): Promise<number>
 }
 
 export async function startHttpServer(app: Hono<Env>, config: Config): Promise<HttpServer> {
+  const handleRequest = getRequestListener(app.fetch);
   const server = createServer(
     {
       // Node answers 408 and closes the connection when the headers and body take longer to arrive.
@@ -33,7 +34,7 @@ export async function startHttpServer(app: Hono<Env>, config: Config): Promise<H
       connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS,
       keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
     },
-    getRequestListener(app.fetch),
+    (request, response) => void handleRequest(request, response),
   );
   // `server.close` ends only the keep-alive connections that are idle when it is called.
   server.on('request', (_request, response) => {

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { acquireLease } from '../src/ai/leases.ts';
 import { sessions } from '../src/db/schema.ts';
 import { otherCredentials } from './support/apiClient.ts';
 import { selectAllRows } from './support/testDatabase.ts';
@@ -63,11 +64,12 @@ describe('DELETE /account', () => {
 
   it('leaves only the counters for the client address', async () => {
     const server = await startTestServer();
-    const { token } = await server.signUp();
+    const { token, user } = await server.signUp();
     await server.logIn();
     await server.logIn({ password: 'wrong' });
     await server.requestPasswordReset();
     await server.scanRoom(token);
+    await acquireLease(database, { userId: user.id, slotCount: 1, lifetimeMs: 60_000 });
 
     await server.deleteAccount(token);
 

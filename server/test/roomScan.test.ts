@@ -28,10 +28,35 @@ describe('POST /ai/room-scan', () => {
     expect(response).toMatchObject({ status: 400, body: { message: expect.stringContaining('JPEG') } });
   });
 
+  it('rejects a URL in place of the photo', async () => {
+    const server = await startTestServer();
+    const { token } = await server.signUp();
+
+    expect((await server.scanRoom(token, { imageBase64: `${server.url}/9j/` })).status).toBe(400);
+  });
+
   it('rejects a body over 3 MB', async () => {
     const response = await scanAsNewUser({ imageBase64: 'A'.repeat(3 * 1024 * 1024) });
 
     expect(response).toMatchObject({ status: 413, body: { code: 'payload_too_large' } });
+  });
+
+  it('rejects a chunked body over 3 MB', async () => {
+    const server = await startTestServer();
+    const { token } = await server.signUp();
+
+    const response = await fetch(`${server.url}/ai/room-scan`, {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
+      body: new Blob(['x'.repeat(3 * 1024 * 1024 + 1)]).stream(),
+      duplex: 'half',
+    });
+
+    expect(response.status).toBe(413);
+  });
+
+  it('rejects an unknown field', async () => {
+    expect((await scanAsNewUser({ padding: [] })).status).toBe(400);
   });
 
   it('names the field of an unsupported time budget', async () => {

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { deleteUserLeases } from '../ai/leases.ts';
 import { deleteResetCode } from '../auth/passwordReset/resetCodes.ts';
 import { runInTransaction, type Queryable } from '../db/connection.ts';
 import { users } from '../db/schema.ts';
@@ -7,9 +8,10 @@ import { deleteCounters } from '../middleware/rateLimiter.ts';
 
 type UserRow = typeof users.$inferSelect;
 
-/** Returns the deleted user. Sessions and leases are deleted by cascade. */
+/** Returns the deleted user. Sessions are deleted by cascade. */
 async function deleteUserRows(transaction: Queryable, userId: string): Promise<UserRow | undefined> {
   const [user] = await transaction.delete(users).where(eq(users.id, userId)).returning();
+  await deleteUserLeases(transaction, userId);
   await deleteCounters(transaction, userId);
   // Rows keyed by an e-mail address belong to its password account, never to a platform account.
   if (user?.email && user.provider === null) {

@@ -2,6 +2,7 @@ import { generateText, NoObjectGeneratedError, NoOutputGeneratedError, Output, t
 import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.ts';
 import { ApiError } from '../errors.ts';
+import type { JpegBase64 } from './roomScan/contract.ts';
 
 const MAX_OUTPUT_TOKENS = 8192;
 
@@ -12,13 +13,17 @@ export interface ModelRequest<Result> {
   instructions: string;
   /** Sent as one JSON value, so that the user's text cannot pass for instructions. */
   input: Record<string, unknown>;
-  jpegImage?: Buffer;
+  /**
+   * Not decoded, which saves two copies of the photo. The AI SDK downloads an image string that parses as
+   * a URL; the branded type admits validated base64 only.
+   */
+  jpegBase64?: JpegBase64;
   outputSchema: z.ZodType<Result>;
 }
 
-function buildUserContent({ input, jpegImage }: ModelRequest<unknown>): UserContent {
+function buildUserContent({ input, jpegBase64 }: ModelRequest<unknown>): UserContent {
   const textPart = { type: 'text', text: JSON.stringify(input) } as const;
-  return jpegImage ? [{ type: 'image', image: jpegImage, mediaType: 'image/jpeg' }, textPart] : [textPart];
+  return jpegBase64 ? [{ type: 'image', image: jpegBase64, mediaType: 'image/jpeg' }, textPart] : [textPart];
 }
 
 /** Calls the model once, and returns its schema-valid output. The app owns the retry. */

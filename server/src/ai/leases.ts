@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, lte } from 'drizzle-orm';
 import { buildExpiryTime, databaseNow } from '../db/clock.ts';
-import type { Database } from '../db/connection.ts';
+import type { Database, Queryable } from '../db/connection.ts';
 import { aiRequestLeases } from '../db/schema.ts';
 
 interface Lease {
@@ -43,6 +43,10 @@ export async function releaseLease(database: Database, { userId, requestId }: Le
   await database
     .delete(aiRequestLeases)
     .where(and(eq(aiRequestLeases.userId, userId), eq(aiRequestLeases.requestId, requestId)));
+}
+
+export async function deleteUserLeases(database: Queryable, userId: string): Promise<void> {
+  await database.delete(aiRequestLeases).where(eq(aiRequestLeases.userId, userId));
 }
 
 export async function deleteExpiredLeases(database: Database): Promise<void> {

@@ -14,7 +14,8 @@ import { buildRecipePrompt } from './recipe/prompt.ts';
 import { roomScanRoute } from './roomScan/contract.ts';
 import { buildRoomScanPrompt } from './roomScan/prompt.ts';
 
-const MAX_BODY_BYTES = 3 * 1024 * 1024;
+const MAX_PHOTO_BODY_BYTES = 3 * 1024 * 1024;
+const MAX_TEXT_BODY_BYTES = 64 * 1024;
 
 export function createAiRoutes(dependencies: Dependencies): OpenAPIHono {
   const { config, database } = dependencies;
@@ -32,9 +33,11 @@ export function createAiRoutes(dependencies: Dependencies): OpenAPIHono {
     requireSession(database),
     limitInstanceConcurrency(config.AI_CONCURRENCY_PER_INSTANCE),
     limitUserConcurrency(dependencies),
-    // Last, because it buffers a chunked body.
-    limitBodySize(MAX_BODY_BYTES),
   );
+  // After the checks above, because `limitBodySize` buffers a chunked body.
+  router.use(roomScanRoute.path, limitBodySize(MAX_PHOTO_BODY_BYTES));
+  router.use(productCheckRoute.path, limitBodySize(MAX_TEXT_BODY_BYTES));
+  router.use(recipeRoute.path, limitBodySize(MAX_TEXT_BODY_BYTES));
 
   router.openapi(roomScanRoute, async (context) => {
     return context.json(await callModel(context, buildRoomScanPrompt(context.req.valid('json'))), 200);

@@ -1,16 +1,11 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-const FOREIGN_KEY_VIOLATION_SQLSTATE = '23503';
 /** The classes for connection exception, insufficient resources and operator intervention. */
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
 
 /** The pool could not provide a connection. */
 export class PoolCheckoutError extends Error {}
-
-export function isForeignKeyViolation({ cause }: Error): boolean {
-  return cause instanceof pg.DatabaseError && cause.code === FOREIGN_KEY_VIOLATION_SQLSTATE;
-}
 
 /** Distinguishes an unreachable or restarting database from one that rejected a statement. */
 export function isConnectionFailure(error: Error): boolean {

@@ -43,13 +43,14 @@ export const passwordResetCodes = pgTable('password_reset_codes', {
   expiresAt: timestamp({ withTimezone: true }).notNull(),
 });
 
-/** One row per AI request in flight. A user has AI_CONCURRENCY_PER_USER slots. */
+/**
+ * One row per AI request in flight. A user has AI_CONCURRENCY_PER_USER slots. The table is UNLOGGED (set
+ * in a migration) and has no foreign key, so that a request does not wait for two more WAL flushes.
+ */
 export const aiRequestLeases = pgTable(
   'ai_request_leases',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: uuid().notNull(),
     slotIndex: integer().notNull(),
     requestId: uuid().notNull(),
     expiresAt: timestamp({ withTimezone: true }).notNull(),

@@ -1,6 +1,6 @@
 import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
-import { isConnectionFailure, isForeignKeyViolation } from '../db/errors.ts';
+import { isConnectionFailure } from '../db/errors.ts';
 import { ApiError } from '../errors.ts';
 
 function toApiError(error: Error): ApiError {
@@ -9,8 +9,6 @@ function toApiError(error: Error): ApiError {
   if (error instanceof HTTPException && error.status < 500) {
     return new ApiError('invalid_request', 'The request body must be valid application/json.');
   }
-  // Every foreign key references `users`, so the account was deleted during this request.
-  if (isForeignKeyViolation(error)) return new ApiError('invalid_session', 'Please sign in again.');
   if (isConnectionFailure(error)) return new ApiError('database_unavailable', 'The database did not answer.');
   return new ApiError('internal_error', 'The server failed to handle the request.');
 }

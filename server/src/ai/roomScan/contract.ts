@@ -9,9 +9,22 @@ import {
 
 const TIME_BUDGETS_MIN = [10, 20, 30, 60, 120] as const;
 
+/** The JPEG signature FF D8 FF in base64. */
+const JPEG_PREFIX = '/9j/';
+const NON_BASE64_CHARACTER = /[^A-Za-z0-9+/=]/;
+
+const jpegBase64Schema = z
+  .string()
+  .refine(
+    (text) => text.startsWith(JPEG_PREFIX) && !NON_BASE64_CHARACTER.test(text),
+    'Must be a JPEG file in base64, with no data: prefix',
+  )
+  .brand('JpegBase64');
+
+// Strict, because megabytes of parsed JSON in an unknown field would stay in memory during the model call.
 const roomScanRequestSchema = z
-  .object({
-    imageBase64: z.string().openapi({ description: 'A JPEG file in base64, with no data: prefix' }),
+  .strictObject({
+    imageBase64: jpegBase64Schema.openapi({ description: 'A JPEG file in base64, with no data: prefix' }),
     // Without the override, the OpenAPI document lists only the first value.
     timeBudgetMin: z.literal(TIME_BUDGETS_MIN).openapi({ type: 'integer', enum: [...TIME_BUDGETS_MIN] }),
     roomName: userTextSchema.max(40).optional(),
@@ -31,6 +44,7 @@ export const roomScanResultSchema = z
   })
   .openapi('RoomScanResult');
 
+export type JpegBase64 = z.infer<typeof jpegBase64Schema>;
 export type RoomScanRequest = z.infer<typeof roomScanRequestSchema>;
 export type RoomScanResult = z.infer<typeof roomScanResultSchema>;
 

@@ -1,0 +1,1 @@
+ALTER TABLE "ai_request_leases" SET UNLOGGED;
