@@ -1,11 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { DEFAULT_DATABASE_URL } from '../dev/databaseUrl.ts';
-import { fakeIdentityVerifier } from '../dev/fakeIdentityVerifier.ts';
-import { createFakeModel } from '../dev/fakeModel/createFakeModel.ts';
 import { createApp } from '../src/app.ts';
 import { parseConfig } from '../src/config.ts';
 import { createLogger } from '../src/logger.ts';
+import { DEFAULT_DATABASE_URL } from './databaseUrl.ts';
+import { fakeIdentityVerifier } from './fakeIdentityVerifier.ts';
+import { createFakeModel } from './fakeModel/createFakeModel.ts';
 
 // No request is handled, so the pool never connects.
 const app = createApp({
