@@ -68,7 +68,11 @@ export const test = baseTest.extend({
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 44, bottom: 24 } });
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(error.message));
-    page.on('console', (message) => message.type() === 'warning' && problems.push(message.text()));
+    page.on('console', (message) => {
+      // This library warns when a browser imports it.
+      const isExpected = message.text().startsWith('[expo-notifications]');
+      if (message.type() === 'warning' && !isExpected) problems.push(message.text());
+    });
 
     await runTest(page);
 

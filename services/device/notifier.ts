@@ -1,4 +1,4 @@
-import type * as ExpoNotifications from 'expo-notifications';
+import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Reminder } from '@/types/plan';
 
@@ -24,55 +24,40 @@ export interface Notifier {
   addTapListener(listener: TapListener): () => void;
 }
 
-type Library = typeof ExpoNotifications;
-
-function initializeLibrary(): Library {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Importing it subscribes to native push events.
-  const library: Library = require('expo-notifications');
-  library.setNotificationHandler({
-    // Android shows no banner for a silent notification.
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
-  });
-  return library;
-}
-
 /** Ignores `status`, which Android 13 reports as denied before the user has been asked. */
 function parsePermissionStatus({
   granted,
   canAskAgain,
-}: ExpoNotifications.NotificationPermissionsStatus): PermissionStatus {
+}: Notifications.NotificationPermissionsStatus): PermissionStatus {
   if (granted) return 'granted';
   return canAskAgain ? 'requestable' : 'denied';
 }
 
-/** The library and its foreground handler are initialized by the first call, which a signed-in launch makes. */
 export function createNotifier(): Notifier {
-  let library: Library | undefined;
+  // Without a handler, no notification shows while the app is in the foreground.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
   let hasChannel = false;
-
-  function getLibrary(): Library {
-    library ??= initializeLibrary();
-    return library;
-  }
 
   /** Android needs the channel before the permission prompt and before scheduling. */
   async function ensureChannel(): Promise<void> {
     if (hasChannel || Platform.OS !== 'android') return;
-    const { setNotificationChannelAsync, AndroidImportance } = getLibrary();
-    await setNotificationChannelAsync(CHANNEL_ID, {
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
       name: 'Routine reminders',
-      importance: AndroidImportance.HIGH,
+      importance: Notifications.AndroidImportance.HIGH,
     });
     hasChannel = true;
   }
 
   async function getPermissionStatus(): Promise<PermissionStatus> {
-    return parsePermissionStatus(await getLibrary().getPermissionsAsync());
+    return parsePermissionStatus(await Notifications.getPermissionsAsync());
   }
 
   return {
@@ -81,11 +66,11 @@ export function createNotifier(): Notifier {
       await ensureChannel();
       const status = await getPermissionStatus();
       return status === 'requestable'
-        ? parsePermissionStatus(await getLibrary().requestPermissionsAsync())
+        ? parsePermissionStatus(await Notifications.requestPermissionsAsync())
         : status;
     },
     async listScheduledNotifications() {
-      const requests = await getLibrary().getAllScheduledNotificationsAsync();
+      const requests = await Notifications.getAllScheduledNotificationsAsync();
       return requests.map(({ identifier, content }) => ({
         id: identifier,
         title: content.title ?? '',
@@ -94,28 +79,31 @@ export function createNotifier(): Notifier {
     },
     async scheduleNotification({ id, timestamp, title, body, routineId }) {
       await ensureChannel();
-      const { scheduleNotificationAsync, SchedulableTriggerInputTypes } = getLibrary();
-      await scheduleNotificationAsync({
+      await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, sound: true, data: routineId ? { routineId } : {} },
         // A trigger without `type` fires at once.
-        trigger: { type: SchedulableTriggerInputTypes.DATE, date: timestamp, channelId: CHANNEL_ID },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: timestamp,
+          channelId: CHANNEL_ID,
+        },
       });
     },
-    cancelNotification: (id) => getLibrary().cancelScheduledNotificationAsync(id),
+    cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
     async clearNotifications() {
-      await getLibrary().cancelAllScheduledNotificationsAsync();
-      await getLibrary().dismissAllNotificationsAsync();
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
     },
     addTapListener(listener) {
-      function reportTap({ notification }: ExpoNotifications.NotificationResponse): void {
-        getLibrary().clearLastNotificationResponse();
+      function reportTap({ notification }: Notifications.NotificationResponse): void {
+        Notifications.clearLastNotificationResponse();
         const routineId = notification.request.content.data?.routineId;
         listener(typeof routineId === 'string' ? routineId : null);
       }
 
-      const subscription = getLibrary().addNotificationResponseReceivedListener(reportTap);
-      const launchResponse = getLibrary().getLastNotificationResponse();
+      const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
+      const launchResponse = Notifications.getLastNotificationResponse();
       if (launchResponse) reportTap(launchResponse);
       return () => subscription.remove();
     },
