@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useOpenRoutine } from '@/components/plan/useOpenRoutine';
-import { useUpcomingPlan } from '@/components/plan/useUpcomingPlan';
+import { useOpenRoutine } from '@/hooks/useOpenRoutine';
+import { useUpcomingPlan } from '@/hooks/useUpcomingPlan';
 import { useServices } from '@/context/ServicesContext';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Routine } from '@/types/routine';
-import { useOpenRoutine } from './useOpenRoutine';
+import { useOpenRoutine } from '@/hooks/useOpenRoutine';
 
 /** Above this scale, a text label leaves too little width for the routine's name. */
 const MAX_LABEL_FONT_SCALE = 1.5;

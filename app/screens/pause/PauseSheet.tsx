@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { FormSheet } from '@/components/forms/FormSheet';
-import { ChoiceField } from '@/components/plan/ChoiceField';
+import { ChoiceField } from '@/components/ui/ChoiceField';
 import { DateField } from '@/components/plan/DateField';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';

@@ -1,35 +1,25 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { ListCard } from '@/components/ui/ListCard';
-import { SectionHeading } from '@/components/ui/SectionHeading';
+import { AdviceRow } from '@/components/ui/AdviceRow';
+import { ListSection } from '@/components/ui/ListSection';
 import { Text } from '@/components/ui/Text';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { radius, spacing } from '@/theme/layout';
 import type { RecipeContent } from '@/types/recipe';
 
-function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
-  return (
-    <View role="group" aria-label={title} style={useStyles().section}>
-      <SectionHeading title={title} />
-      <ListCard>{children}</ListCard>
-    </View>
-  );
-}
-
 export function RecipeSections({ recipe }: { recipe: RecipeContent }): ReactNode {
   const styles = useStyles();
   return (
     <>
-      <Section title="Ingredients">
+      <ListSection title="Ingredients">
         {recipe.ingredients.map(({ name, amount }, index) => (
           <View key={index} accessible style={[styles.row, styles.ingredientRow]}>
             <Text>{name}</Text>
             <Text variant="rowTitle">{amount}</Text>
           </View>
         ))}
-      </Section>
-      <Section title="Steps">
+      </ListSection>
+      <ListSection title="Steps">
         {recipe.steps.map((step, index) => (
           <View key={index} accessible style={styles.row}>
             <View style={styles.stepNumber}>
@@ -40,17 +30,12 @@ export function RecipeSections({ recipe }: { recipe: RecipeContent }): ReactNode
             <Text>{step}</Text>
           </View>
         ))}
-      </Section>
-      {recipe.tips.length > 0 && (
-        <Section title="Tips">
-          {recipe.tips.map((tip, index) => (
-            <View key={index} style={styles.row}>
-              <Icon name="lightbulb-on-outline" color="primary" />
-              <Text>{tip}</Text>
-            </View>
-          ))}
-        </Section>
-      )}
+      </ListSection>
+      <ListSection title="Tips">
+        {recipe.tips.map((tip, index) => (
+          <AdviceRow key={index} icon="lightbulb-on-outline" text={tip} />
+        ))}
+      </ListSection>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ChoiceField } from '@/components/plan/ChoiceField';
+import { ChoiceField } from '@/components/ui/ChoiceField';
 import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';

@@ -1,6 +1,6 @@
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
-import { ChoiceField } from '@/components/plan/ChoiceField';
+import { ChoiceField } from '@/components/ui/ChoiceField';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/domain/calendar/isoDate';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { RemindersOffBanner } from '@/app/screens/reminders/RemindersOffBanner';
-import { useUpcomingPlan } from '@/components/plan/useUpcomingPlan';
+import { useUpcomingPlan } from '@/hooks/useUpcomingPlan';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';

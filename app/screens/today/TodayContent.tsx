@@ -5,11 +5,13 @@ import { CompletionCard } from '@/components/checklists/CompletionCard';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { ListSection } from '@/components/ui/ListSection';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { areAllTasksDone } from '@/domain/checklists/progress';
 import { findUpNextTask } from '@/domain/checklists/today';
 import { formatCount } from '@/domain/text';
 import type { TodayChecklists } from '@/storage/checklistQueries';
+import type { Occurrence } from '@/types/plan';
 import { NewChecklistButton } from './NewChecklistButton';
 import { OpenChecklistCard } from './OpenChecklistCard';
 import { PauseBanner } from './PauseBanner';
@@ -18,7 +20,11 @@ import { TodayPlan } from './TodayPlan';
 import { UpNextCard } from './UpNextCard';
 import { useToggledTasks } from './useToggledTasks';
 
-export function TodayContent({ checklists, earlierCount }: TodayChecklists): ReactNode {
+interface TodayContentProps extends TodayChecklists {
+  occurrences: Occurrence[];
+}
+
+export function TodayContent({ checklists, earlierCount, occurrences }: TodayContentProps): ReactNode {
   const navigation = useNavigation();
   const { toggledTaskIds, lastToggledChecklistId, toggleTask } = useToggledTasks();
 
@@ -26,7 +32,10 @@ export function TodayContent({ checklists, earlierCount }: TodayChecklists): Rea
   const openChecklists = checklists.filter(
     ({ completedAt, tasks }) => completedAt === null || tasks.some((task) => toggledTaskIds.has(task.id)),
   );
-  const doneChecklists = checklists.filter((checklist) => !openChecklists.includes(checklist));
+  const listedIds = [...openChecklists, ...occurrences.map(({ checklist }) => checklist)].map(
+    (checklist) => checklist?.id,
+  );
+  const doneChecklists = checklists.filter(({ id }) => !listedIds.includes(id));
   const justCompleted = checklists.find(
     ({ id, tasks }) => id === lastToggledChecklistId && areAllTasksDone(tasks),
   );
@@ -40,7 +49,7 @@ export function TodayContent({ checklists, earlierCount }: TodayChecklists): Rea
       ) : (
         upNextTask && <UpNextCard task={upNextTask} />
       )}
-      <TodayPlan />
+      <TodayPlan occurrences={occurrences} />
 
       {openChecklists.length > 0 && <SectionHeading title="Open tasks" />}
       {openChecklists.map((checklist) => (
@@ -63,16 +72,11 @@ export function TodayContent({ checklists, earlierCount }: TodayChecklists): Rea
         </ListCard>
       )}
 
-      {doneChecklists.length > 0 && (
-        <>
-          <SectionHeading title="Done today" />
-          <ListCard>
-            {doneChecklists.map((checklist) => (
-              <ChecklistRow key={checklist.id} checklist={checklist} />
-            ))}
-          </ListCard>
-        </>
-      )}
+      <ListSection title="Done today">
+        {doneChecklists.map((checklist) => (
+          <ChecklistRow key={checklist.id} checklist={checklist} />
+        ))}
+      </ListSection>
 
       {!justCompleted && !upNextTask && <StartPrompts />}
       <NewChecklistButton />

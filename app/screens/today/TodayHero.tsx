@@ -4,7 +4,7 @@ import { Hero } from '@/components/ui/Hero';
 import { StatTiles } from '@/components/ui/StatTiles';
 import { Text } from '@/components/ui/Text';
 import { getGreeting } from '@/domain/calendar/greeting';
-import { formatDate } from '@/domain/calendar/isoDate';
+import { formatFullDate } from '@/domain/calendar/describeDate';
 import { formatNumber } from '@/domain/text';
 import { useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
@@ -19,7 +19,7 @@ export function TodayHero(): ReactNode {
     <Hero>
       <View>
         <Text variant="caption" color="onHeaderMuted">
-          {formatDate(today, 'EEEE d MMMM')}
+          {formatFullDate(today)}
         </Text>
         <Text role="heading" variant="title" color="onHeader">
           {score?.totalPoints === 0 ? 'Welcome' : greeting}

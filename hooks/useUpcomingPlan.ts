@@ -1,5 +1,5 @@
 import { getReminderRange } from '@/domain/routines/reminders';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from './useToday';
 import { useGetPlanRecordsQuery } from '@/store/plan/planEndpoints';
 import type { PlanRecords } from '@/types/plan';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
-import { ChipGroup } from '@/components/ui/ChipGroup';
-import { Text } from '@/components/ui/Text';
+import { Chip } from './Chip';
+import { ChipGroup } from './ChipGroup';
+import { Text } from './Text';
 
 interface ChoiceFieldProps<Value> {
   label: string;
