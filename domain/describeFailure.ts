@@ -81,8 +81,8 @@ export function describeFailure(failure: Failure): FailureDescription {
       };
     case 'backupTruncated':
       return {
-        title: 'That backup is incomplete',
-        message: 'Part of the file is cut off or damaged. Copy it to this phone again, or choose another.',
+        title: 'That backup is cut off or damaged',
+        message: 'Copy it to this phone again, or choose another.',
       };
     case 'backupTooNew':
       return { title: 'That backup is from a newer Roomglint', message: 'Update the app, then try again.' };

@@ -60,5 +60,5 @@ test('a truncated file is rejected with its cause', async ({ page }) => {
 
   await chooseBackupFile(page, { name: 'truncated.json', mimeType: 'application/json', buffer });
 
-  await expect(getVisibleText(page, 'That backup is incomplete')).toBeVisible();
+  await expect(getVisibleText(page, 'That backup is cut off or damaged')).toBeVisible();
 });

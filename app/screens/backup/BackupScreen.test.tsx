@@ -45,7 +45,7 @@ describe('restore', () => {
   it('names the cause for a truncated file', async () => {
     await chooseFile(json.slice(0, 500));
 
-    expect(await screen.findByText('That backup is incomplete')).toBeOnTheScreen();
+    expect(await screen.findByText('That backup is cut off or damaged')).toBeOnTheScreen();
   });
 
   it('shows no error when the picker is cancelled', async () => {
