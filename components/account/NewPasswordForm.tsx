@@ -37,7 +37,7 @@ export function NewPasswordForm({ email }: { email: string }): ReactNode {
       <FormTextField
         name="code"
         label="Code"
-        icon="form-textbox-password"
+        icon="key-outline"
         placeholder="6 digits"
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -1,9 +1,16 @@
+import type { ReactNode } from 'react';
 import { createSuccess } from '@/domain/result';
-import type { PlatformAuth } from '@/services/device/platformAuth';
+import type { PlatformAuth, SignInButtonProps } from '@/services/device/platformAuth';
 
 interface FakePlatformAuth extends PlatformAuth {
   /** The `sub` claim of the account that answers the next request. */
   subject: string;
+}
+
+function SignInButton(props: SignInButtonProps): ReactNode {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Store tests use this fake without React Native.
+  const { FakeAppleButton } = require('./FakeAppleButton');
+  return <FakeAppleButton {...props} />;
 }
 
 /** Stands in for Sign in with Apple, with a token that only the dev server accepts. */
@@ -13,10 +20,7 @@ export function createFakePlatformAuth(): FakePlatformAuth {
     isAvailable: async () => true,
     requestCredential: async () =>
       createSuccess({ provider: 'apple', identityToken: `fake:${platformAuth.subject}` }),
-    get SignInButton() {
-      // eslint-disable-next-line @typescript-eslint/no-require-imports -- Store tests use this fake without React Native.
-      return require('./FakeAppleButton').FakeAppleButton;
-    },
+    SignInButton,
   };
   return platformAuth;
 }

@@ -1,7 +1,7 @@
 // A released format, written out rather than derived from the tables. See docs/backup-format.md.
 import { z } from 'zod';
 import { recordsSchema, timeBudgetSchema } from './recordsSchema';
-import { textSchema, timestampSchema } from './valueSchemas';
+import { hasNoDuplicates, textSchema, timestampSchema } from './valueSchemas';
 
 export const BACKUP_FORMAT = 'roomglint-backup';
 export const BACKUP_VERSION = 1;
@@ -10,8 +10,8 @@ export const BACKUP_VERSION = 1;
 export const backupSettingsSchema = z.object({
   remindersOn: z.boolean(),
   dayStartHour: z.int().min(0).max(23),
-  occupants: z.array(z.enum(['cat', 'dog', 'bird', 'fish', 'youngChild'])),
-  poisonHelpRegion: z.string().max(5).nullable(),
+  occupants: z.array(z.enum(['cat', 'dog', 'bird', 'fish', 'youngChild'])).refine(hasNoDuplicates),
+  poisonHelpRegion: textSchema.nullable(),
   lastRoomName: textSchema,
   lastTimeBudgetMin: timeBudgetSchema,
 });

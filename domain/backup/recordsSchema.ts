@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   dateSchema,
   fileNameSchema,
+  hasNoDuplicates,
   idSchema,
   nameSchema,
   positionSchema,
@@ -69,7 +70,7 @@ const pointsEventSchema = createRowSchema({
 
 const routineSchema = createRowSchema({
   name: nameSchema,
-  repeatDays: z.array(z.literal([0, 1, 2, 3, 4, 5, 6])).refine((days) => new Set(days).size === days.length),
+  repeatDays: z.array(z.literal([0, 1, 2, 3, 4, 5, 6])).refine(hasNoDuplicates),
   intervalWeeks: z.int().min(1).max(52),
   startDate: dateSchema,
   reminderTime: timeOfDaySchema.nullable(),

@@ -19,3 +19,7 @@ export const positionSchema = z.int().min(0).max(1_000_000);
 
 /** Has no separator, escape or leading dot, so that it cannot address a file outside the photo directory. */
 export const fileNameSchema = z.string().regex(/^\w[\w.-]{0,99}$/);
+
+export function hasNoDuplicates(values: unknown[]): boolean {
+  return new Set(values).size === values.length;
+}

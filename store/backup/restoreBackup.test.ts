@@ -46,6 +46,23 @@ describe('restoreBackup', () => {
     expect(await directory.listFileNames()).toEqual(['before.jpg', 'after.jpg']);
   });
 
+  it.each([
+    ['10:00', 1],
+    [null, 0],
+  ])(
+    'with reminderTime %s, requests notification permission %i times',
+    async (reminderTime, expectedCount) => {
+      const { store, services } = await createSignedInStore();
+      const requestPermission = jest.spyOn(services.notifier, 'requestPermission');
+      const backup = buildBackup();
+      backup.records.routines[0].reminderTime = reminderTime;
+
+      await store.dispatch(restoreBackup(backup));
+
+      expect(requestPermission).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
+
   it('changes nothing when a statement fails', async () => {
     const { store, services, session, database } = await createSignedInStore();
     await insertChecklist(database, { doneCount: 1 });

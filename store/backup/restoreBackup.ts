@@ -4,6 +4,7 @@ import { createFailure, createSuccess } from '@/domain/result';
 import { replaceAllRecords } from '@/storage/backup';
 import { databaseApi, TAG_TYPES } from '@/store/databaseApi';
 import { deletePhotos } from '@/store/photos/photoFiles';
+import { requestReminderPermission } from '@/store/reminders/permission';
 import { updateSettings } from '@/store/settings';
 import type { AppThunk } from '@/store/types';
 import type { Result } from '@/types/result';
@@ -38,6 +39,8 @@ export function restoreBackup({
     const wereSettingsSaved = await dispatch(updateSettings(settings));
     dispatch(databaseApi.util.invalidateTags([...TAG_TYPES]));
     await dispatch(deleteUnreferencedPhotos(records)).catch(services.logError);
+    // A new phone has not yet been asked to allow notifications.
+    if (records.routines.some((routine) => routine.reminderTime)) await dispatch(requestReminderPermission());
     return wereSettingsSaved ? createSuccess(null) : createFailure({ kind: 'settingsNotRestored' });
   };
 }

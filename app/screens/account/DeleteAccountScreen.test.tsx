@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { FAKE_RESET_CODE } from '@/dev/fakes/api/createFakeAccountApi';
 import { createFailure } from '@/domain/result';
 import { fillField, pressButton, renderApp, renderSignedInApp, selectTab } from '@/testing/renderApp';
+import { renderAppWithRoutine } from '@/testing/renderAppWithRoutine';
 import { credentials, markSessionsStale } from '@/testing/services';
 
 async function submitDeletion(confirmation = 'DELETE') {
@@ -27,6 +28,15 @@ describe('account deletion', () => {
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
     expect(services.logError).not.toHaveBeenCalled();
+  });
+
+  it('cancels the reminders', async () => {
+    const { services } = await renderAppWithRoutine({ reminderTime: '18:00' });
+    expect(services.controls.scheduledReminders).not.toEqual([]);
+
+    await submitDeletion();
+
+    expect(services.controls.scheduledReminders).toEqual([]);
   });
 
   it('requires the word DELETE', async () => {

@@ -52,7 +52,7 @@ export function DeleteAccountScreen({ navigation }: StackScreenProps<'DeleteAcco
       <ListCard>
         <ListRow
           title="Back up first"
-          caption="A backup also works in a new account"
+          caption="It works in a new account too"
           leading={<IconTile icon="tray-arrow-down" tone="success" />}
           onPress={() => navigation.navigate('Backup')}
         />

@@ -23,8 +23,7 @@ const contentByStatus = {
   dataErased: {
     illustration: 'spill',
     title: 'Your account isn’t deleted yet',
-    message:
-      'Your data is gone from this phone, but our server hasn’t confirmed its part. Try again to finish.',
+    message: 'Your data is gone from this phone, but we couldn’t finish on our server.',
   },
 } as const;
 

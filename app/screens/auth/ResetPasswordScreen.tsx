@@ -17,7 +17,7 @@ export function ResetPasswordScreen({ route }: StackScreenProps<'ResetPassword'>
           <ScreenIntro
             icon="email-check-outline"
             tone="success"
-            title="Check your e-mail"
+            title="Check your inbox"
             message={`If ${recipientEmail} has an account, we’ve sent it a code. It works for 15 minutes.`}
           />
           <NewPasswordForm email={recipientEmail} />

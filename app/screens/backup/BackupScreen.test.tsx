@@ -42,6 +42,14 @@ describe('restore', () => {
     expect(screen.getByRole('checkbox', { name: /Sweep the floor/ })).toBeOnTheScreen();
   });
 
+  it('rebuilds the reminders', async () => {
+    const { services } = await chooseFile(json);
+
+    await pressButton('Replace and restore');
+
+    expect(services.controls.scheduledReminders[0]).toBe('2027-01-17 10:00 Sunday reset');
+  });
+
   it('names the cause for a truncated file', async () => {
     await chooseFile(json.slice(0, 500));
 

@@ -55,8 +55,8 @@ export function BackupScreen(): ReactNode {
       <ScreenIntro
         icon="tray-arrow-down"
         tone="success"
-        title="Keep a copy somewhere safe"
-        message="Your records live on this phone, not on our server. Back them up to one file, and restore it on any phone."
+        title="Keep a safe copy"
+        message="Your records live only on this phone. Save them to a file that you can restore on another."
       />
       <SectionHeading title="On this phone" />
       {query.data ? <RecordSummaryCard summary={query.data} /> : <QueryPlaceholder query={query} />}
@@ -65,7 +65,7 @@ export function BackupScreen(): ReactNode {
       <ListCard>
         <ListRow
           title="Photos aren’t included"
-          caption="Your plan, streak, household and settings are."
+          caption="Everything else is, including your plan, streak and settings."
           leading={<IconTile icon="image-off-outline" />}
         />
         <ListRow
