@@ -2,6 +2,7 @@ import { readAllRecords } from '@/storage/backup';
 import { getScore } from '@/storage/points';
 import { createScan } from '@/store/scans/scanRecords';
 import { sendScan } from '@/store/scans/sendScan';
+import { scoreApi } from '@/store/scoreEndpoints';
 import { buildBackup } from '@/testing/backup';
 import { insertChecklist } from '@/testing/checklists';
 import { createSignedInStore, launchStore } from '@/testing/store';
@@ -34,6 +35,16 @@ describe('restoreBackup', () => {
 
     const { settings } = (await launchStore(services)).getState();
     expect(settings).toMatchObject({ ...buildBackup().settings, hasAiConsent });
+  });
+
+  it('resolves after the active queries have refreshed', async () => {
+    const { store } = await createSignedInStore();
+    const { initiate, select } = scoreApi.endpoints.getScore;
+    await store.dispatch(initiate('2027-01-11'));
+
+    await store.dispatch(restoreBackup(buildBackup()));
+
+    expect(select('2027-01-11')(store.getState()).data.totalPoints).toBe(40);
   });
 
   it('deletes only the photos that no record refers to', async () => {

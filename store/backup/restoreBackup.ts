@@ -38,6 +38,7 @@ export function restoreBackup({
 
     const wereSettingsSaved = await dispatch(updateSettings(settings));
     dispatch(databaseApi.util.invalidateTags([...TAG_TYPES]));
+    await Promise.all(dispatch(databaseApi.util.getRunningQueriesThunk()));
     await dispatch(deleteUnreferencedPhotos(records)).catch(services.logError);
     // A new phone has not yet been asked to allow notifications.
     if (records.routines.some((routine) => routine.reminderTime)) await dispatch(requestReminderPermission());
