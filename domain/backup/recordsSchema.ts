@@ -90,10 +90,7 @@ const planEntrySchema = createRowSchema({
   note: textSchema,
 }).refine((entry) => (entry.routineId === null) !== (entry.checklistId === null), { path: ['routineId'] });
 
-const pauseSchema = createRowSchema({
-  startDate: dateSchema,
-  endDate: dateSchema,
-}).refine((pause) => pause.startDate <= pause.endDate, { path: ['endDate'] });
+const pauseSchema = createRowSchema({ startDate: dateSchema, endDate: dateSchema });
 
 const productCheckSchema = createRowSchema({
   productName: textSchema.nullable(),
