@@ -18,6 +18,9 @@ describe('the conditions for Safe', () => {
     'Ingredients: purified water, potassium cocoate and glycerin (plant-derived solvent).',
     'Distilled white vinegar, diluted with water to 5% acidity',
     'Ingredients: 100% pure vinegar',
+    'Distilled water 100%',
+    'Vinegar (made from corn), water',
+    'Water, glycerin. Non-corrosive.',
     'Gentle scrub\nIngredients: chalk, baking soda. Fragrance-free.\nDirections: rub, then rinse with water.',
     'Water, baking soda. Free of bleach and ammonia. Keep out of reach of children.',
   ])('rates the complete low-concern list %j Safe, with nothing to report', (labelText) => {
@@ -49,7 +52,17 @@ describe('the conditions for Safe', () => {
     });
   });
 
-  it.each(['Fragrance', 'Biodegradable surfactants', 'Preservative'])(
+  it.each(['Others not listed', 'Carcinogens: not listed', 'Traces of zorbaline are present'])(
+    'rates a list followed by %j Caution, without showing the prose as an ingredient',
+    (prose) => {
+      expect(assessLabel({ labelText: `Water, glycerin. ${prose}.` })).toMatchObject({
+        childRating: 'caution',
+        unknownIngredients: [],
+      });
+    },
+  );
+
+  it.each(['Fragrance', 'Biodegradable surfactants', 'Plant-based cleanser', 'Preservative'])(
     'flags the undisclosed ingredient %j',
     (ingredient) => {
       expect(assessLabel({ labelText: `Ingredients:\nWater\n${ingredient}` })).toMatchObject({
@@ -65,6 +78,14 @@ describe('the conditions for Safe', () => {
     ['Active ingredient: citric acid 2%. Other ingredients: 98%', 'The list may be incomplete'],
     ['Citric acid 5%', 'The list may be incomplete'],
     ['Ingredients: water, glycerin,', 'The list may be incomplete'],
+    ['Water, glycerin, sodium chloride, and', 'The list may be incomplete'],
+    ['Ingredients: water, glycerin,\n\nKeep out of reach of children.', 'The list may be incomplete'],
+    ['Water, glycerin &', 'The list may be incomplete'],
+    ['Water, glycerin…', 'The list may be incomplete'],
+    ['Ingredients: Water', 'The list may be incomplete'],
+    ['Water, glycerin. For a full list, visit our website.', 'The list may be incomplete'],
+    [', glycerin, sodium chloride.', 'The list may be incomplete'],
+    ['Water, glycerin (made from', 'The list may be incomplete'],
     ['Water, X-100, glycerin', 'The list may be incomplete'],
     ['Contains sodium citrate', 'The list may be incomplete'],
     ['5-15% soap, <5% polycarboxylates', 'Only ingredient groups are listed'],
@@ -96,6 +117,10 @@ describe('concentrations', () => {
     ['Acidity: 30%. Ingredients: vinegar', 'avoid'],
     ['Water, sodium hydroxide 1,5%', 'caution'],
     ['Water, glycerin, sodium hydroxide 2%', 'avoid'],
+    ['Water, sodium hypochlorite 4.5%', 'avoid'],
+    ['Water, sodium hypochlorite 1%', 'caution'],
+    ['Sodium hydroxide 1310-73-2 <0.5', 'caution'],
+    ['Glycerin 56-81-5 10\nSodium hydroxide 1310-73-2 215-185-5 ≥ 2 - < 5', 'avoid'],
     ['Water, hydrogen peroxide 7.9%', 'caution'],
     ['Water, hydrogen peroxide ........ 8%', 'avoid'],
     ['Chemical name CAS No. Weight %\nSodium hydroxide 1310-73-2 0.1 - 1', 'caution'],
@@ -139,6 +164,12 @@ describe('warning statements', () => {
     'Water, glycerin. Causes irreversible\neye damage.',
     'Woda, gliceryna. H314',
     'POISON. Keep locked up.',
+    'Skin Corr. 1C',
+    'Asp. Tox. 1',
+    'Cau ses severe b u rn s',
+    'Serious eye damage/eye irritation: Category 1',
+    'Risk of serious damage to eyes.',
+    'Use without gloves causes burns.',
   ])('rates %j Avoid', (labelText) => {
     expect(getRatings(labelText)).toEqual(['avoid', 'avoid']);
   });
@@ -149,16 +180,20 @@ describe('warning statements', () => {
     'CAUTION',
     'It is toxic to cats.',
     'Wear gloves.',
+    'Serious eye damage/eye irritation: Category 2',
   ])('rates a low-concern list marked %j Caution', (statement) => {
     expect(getRatings(`Water, glycerin. ${statement}`)).toEqual(['caution', 'caution']);
   });
 
-  it.each(['Call a poison control center for advice.', 'It is non-corrosive and non-toxic if licked.'])(
-    'finds no warning in %j',
-    (sentence) => {
-      expect(getFindingTitles(`Water, glycerin. ${sentence}`)).toEqual([]);
-    },
-  );
+  it.each([
+    'Call a poison control center for advice.',
+    'It is non-corrosive and non-toxic if licked.',
+    'It doesn’t burn skin.',
+    'Not an aspiration hazard.',
+    'Call 0800 POISON.',
+  ])('finds no warning in %j', (sentence) => {
+    expect(getFindingTitles(`Water, glycerin. ${sentence}`)).toEqual([]);
+  });
 
   it('does not report coded statements as unknown ingredients', () => {
     const labelText = 'Water, soap\nH319 Causes serious eye irritation. P280 Put on eye protection.';
@@ -190,8 +225,15 @@ describe('product types', () => {
     expect(flagged).toMatchObject([{ ingredient: 'lye', rating: 'avoid' }]);
   });
 
+  it.each<[string, Rating]>([
+    ['Water, lipase', 'caution'],
+    ['Water, lipase, lye', 'avoid'],
+  ])('rates an enzyme drain cleaner of %j %s', (labelText, rating) => {
+    expect(getRatings(labelText, 'Drain cleaner')).toEqual([rating, rating]);
+  });
+
   it('reads the type from the label text', () => {
-    expect(getFindingTitles('DRAIN OPENER\nIngredients: water')).toEqual(['Drain opener']);
+    expect(getFindingTitles('DRAIN OPENER\nIngredients: water, salt')).toEqual(['Drain opener']);
   });
 
   it('ignores a type that the label warns against', () => {
@@ -200,6 +242,10 @@ describe('product types', () => {
 
   it('recognizes an unnamed laundry packet by its soluble film', () => {
     expect(getFindingTitles('Laureth-7, glycerin, water, polyvinyl alcohol')).toEqual(['Detergent capsule']);
+  });
+
+  it('does not take a laundry sheet for a packet', () => {
+    expect(getFindingTitles('Polyvinyl alcohol, laureth-7, kaolin')).toEqual([]);
   });
 
   it('rates dishwasher packets below laundry packets', () => {
@@ -222,7 +268,7 @@ describe('the result', () => {
   });
 
   it('sorts findings worst first', () => {
-    expect(getFindingTitles('Water. Causes irritation.', 'Oven cleaner')).toEqual([
+    expect(getFindingTitles('Water, salt. Causes irritation.', 'Oven cleaner')).toEqual([
       'Oven cleaner',
       'Irritant',
     ]);

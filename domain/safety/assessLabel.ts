@@ -46,7 +46,7 @@ export function assessLabel(input: ProductLabel): LabelAssessment {
   const { parsedText, ingredients, productTypeRule } = analyzeLabel(input);
   const completeness = checkListCompleteness(parsedText);
   const findings = [
-    ...findWarningStatements(parsedText.tokens),
+    ...findWarningStatements(parsedText),
     ...(productTypeRule ? [productTypeRule] : []),
     ...completeness.findings,
     ...summarizeMinorIngredients(ingredients),

@@ -13,28 +13,29 @@ describe.each([
   [bleachText, 'Water, citric acid'],
   [bleachText, 'Water, isopropyl alcohol'],
   ['Water, hydrogen peroxide', 'Water, white vinegar'],
+  ['Water, hydrogen peroxide', 'Water, ammonia'],
   ['Water, hydrochloric acid 9%', 'Water, sodium hydroxide 10%'],
 ])('"%s" and "%s"', (first, second) => {
-  it('conflict whichever was saved', () => {
-    expect(findConflicts(first, second)).toHaveLength(1);
-    expect(findConflicts(second, first)).toHaveLength(1);
+  it('conflict whichever was saved', async () => {
+    expect(await findConflicts(first, second)).toHaveLength(1);
+    expect(await findConflicts(second, first)).toHaveLength(1);
   });
 });
 
-it('names a product once, with its worst harm', () => {
-  expect(findConflicts(bleachText, 'Water, ethanol, lactic acid')).toMatchObject([
+it('names a product once, with its worst harm', async () => {
+  expect(await findConflicts(bleachText, 'Water, ethanol, lactic acid')).toMatchObject([
     { product: { id: 'saved' }, harm: 'Together they give off a toxic gas.' },
   ]);
 });
 
-it('goes by the product type when the list names no acid', () => {
-  expect(findConflicts(bleachText, '<5% non-ionic surfactants', 'Limescale remover')).toHaveLength(1);
+it('goes by the product type when the list names no acid', async () => {
+  expect(await findConflicts(bleachText, '<5% non-ionic surfactants', 'Limescale remover')).toHaveLength(1);
 });
 
 it.each(['sodium hypo-\nchlorite', 'SODIUM HYP0CHL0RITE', 'sodium hypochlorte', 'NaOCl', '7681-52-9'])(
   'finds saved bleach printed as %j',
-  (name) => {
-    expect(findConflicts('Water, ammonia', `Ingredients: water, ${name}`)).toHaveLength(1);
+  async (name) => {
+    expect(await findConflicts('Water, ammonia', `Ingredients: water, ${name}`)).toHaveLength(1);
   },
 );
 
@@ -45,6 +46,28 @@ it.each([
   ['Water, citric acid', 'Sodium bicarbonate, sodium carbonate'],
   ['Water, hydrochloric acid 9%', 'Water, sodium laureth sulfate, sodium chloride, sodium hydroxide'],
   ['Water, decyl glucoside', bleachText],
-])('finds no conflict between "%s" and "%s"', (labelText, savedLabelText) => {
-  expect(findConflicts(labelText, savedLabelText)).toEqual([]);
+])('finds no conflict between "%s" and "%s"', async (labelText, savedLabelText) => {
+  expect(await findConflicts(labelText, savedLabelText)).toEqual([]);
+});
+
+describe('scheduling', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('yields to the event loop before it analyzes a saved label', async () => {
+    const conflicts = findConflicts(bleachText, 'Water, malic acid');
+
+    expect(jest.getTimerCount()).toBe(1);
+    await jest.runAllTimersAsync();
+    expect(await conflicts).toHaveLength(1);
+  });
+
+  it('analyzes a saved label only once', async () => {
+    await Promise.all([findConflicts(bleachText, 'Water, oxalic acid'), jest.runAllTimersAsync()]);
+
+    const conflicts = findConflicts(bleachText, 'Water, oxalic acid');
+
+    expect(jest.getTimerCount()).toBe(0);
+    expect(await conflicts).toHaveLength(1);
+  });
 });

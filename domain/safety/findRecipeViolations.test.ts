@@ -23,6 +23,7 @@ describe('mixtures', () => {
     ['Bleach (toxic, so wear gloves)', 'Vinegar'],
     ['Hydrogen peroxide 3%', 'Apple cider vinegar'],
     ['OxiClean', 'Vinegar'],
+    ['Hydrogen peroxide', 'Ammonia'],
     ['Drain opener', 'Ammonia'],
     ['Drano', 'Liquid-Plumr'],
     ['Muriatic acid', 'Lye'],
@@ -64,6 +65,10 @@ describe('mixtures', () => {
     const steps = ['Stir in a scoop of Zorblex.'];
 
     expect(listViolationKinds(['Bleach', 'Water'], { steps })).toEqual(['unsafeMixture']);
+  });
+
+  it('does not take the smell of ammonia for an ingredient', () => {
+    expect(listViolationKinds(['Peroxide'], { tips: ['The ammonia smell fades as it dries.'] })).toEqual([]);
   });
 
   it('rejects bleach on a surface with urine', () => {

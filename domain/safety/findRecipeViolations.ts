@@ -3,7 +3,7 @@ import { findUnsafeMixtures } from './mixtures/findUnsafeMixtures';
 import { listTerms, parseName, type Sentence } from './mixtures/parseAdvice';
 import { mayContain, type Family } from './mixtures/substances/substance';
 import { hasCue, listSubstances, type Term } from './mixtures/terms';
-import { bleachWithAnyOther, type UnsafeMixture } from './mixtures/unsafeMixtures';
+import { BLEACH_WITH_ANY_OTHER, type UnsafeMixture } from './mixtures/unsafeMixtures';
 import { findAvoidedIngredients } from './recipes/findAvoidedIngredients';
 import { listRecipeTerms, parseRecipe, type ParsedRecipe } from './recipes/parseRecipe';
 
@@ -46,7 +46,7 @@ function findRecipeMixtures(recipe: ParsedRecipe, surfaceTerms: Term[]): UnsafeM
   const ingredientTerms = [...ingredients.flat(), ...listTerms(title), ...surfaceTerms];
   const mixtures = new Set(findUnsafeMixtures([...directions, ...warnings], ingredientTerms));
   if (hasFamily(listRecipeTerms(recipe), 'chlorineBleach') && hasUnknownIngredient(recipe)) {
-    mixtures.add(bleachWithAnyOther);
+    mixtures.add(BLEACH_WITH_ANY_OTHER);
   }
   return [...mixtures];
 }

@@ -1,7 +1,7 @@
 import type { Occupant } from '@/types/safety';
 
 /** docs/safety.md lists the source of each entry. */
-const avoidListByOccupant: Record<Occupant, string[]> = {
+const AVOID_LIST_BY_OCCUPANT: Record<Occupant, string[]> = {
   cat: ['essential oils'],
   dog: ['essential oils'],
   bird: ['bleach', 'ammonia', 'fragrance'],
@@ -11,5 +11,5 @@ const avoidListByOccupant: Record<Occupant, string[]> = {
 
 /** Returns the ingredients that the recipe form starts by avoiding. */
 export function getHouseholdAvoidList(occupants: Occupant[]): string[] {
-  return [...new Set(occupants.flatMap((occupant) => avoidListByOccupant[occupant]))];
+  return [...new Set(occupants.flatMap((occupant) => AVOID_LIST_BY_OCCUPANT[occupant]))];
 }

@@ -18,7 +18,7 @@ export const ACIDS: IngredientGroup[] = [
     family: 'strongAcid',
     ...CAUTION_FOR_BOTH,
     reason: 'A strong acid. It seems to be a small part of this product, but can still irritate.',
-    source: SOURCES.clp,
+    source: SOURCES.caustics,
     mainItemCount: 3,
     thresholds: [
       { minPercent: 5, ...AVOID_FOR_BOTH, reason: 'A strong acid that can burn skin, eyes and throat.' },
@@ -35,7 +35,7 @@ export const ACIDS: IngredientGroup[] = [
     family: 'acid',
     ...CAUTION_FOR_BOTH,
     reason: 'A descaling acid. It irritates eyes and skin, and is harmful to swallow.',
-    source: SOURCES.clp,
+    source: SOURCES.descalingAcids,
     thresholds: [
       {
         minPercent: 10,

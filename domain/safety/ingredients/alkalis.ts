@@ -26,7 +26,7 @@ export const ALKALIS: IngredientGroup[] = [
     family: 'ammonia',
     ...CAUTION_FOR_BOTH,
     reason: 'Its fumes irritate eyes and airways, and turn toxic if it meets bleach.',
-    source: SOURCES.clp,
+    source: SOURCES.ammonia,
     thresholds: [
       {
         minPercent: 5,

@@ -8,11 +8,11 @@ export const BLEACHES: IngredientGroup[] = [
     family: 'chlorineBleach',
     ...CAUTION_FOR_BOTH,
     reason: 'Chlorine bleach. It irritates eyes, skin and airways, and gives off toxic gas if mixed.',
-    source: SOURCES.clp,
+    source: SOURCES.householdBleach,
     mainItemCount: 3,
     thresholds: [
       {
-        minPercent: 5,
+        minPercent: 3,
         ...AVOID_FOR_BOTH,
         reason: 'Chlorine bleach. It can burn eyes, skin and throat, and gives off toxic gas if mixed.',
       },
@@ -35,11 +35,11 @@ export const BLEACHES: IngredientGroup[] = [
     family: 'chlorineBleach',
     ...AVOID_FOR_BOTH,
     reason: 'Concentrated solid bleach. It’s harmful to swallow, and gives off toxic gas if mixed.',
-    source: SOURCES.clp,
+    source: SOURCES.solidBleach,
     rows: [
       'calcium hypochlorite|bleaching powder|chlorinated lime|7778-54-3',
       'sodium dichloroisocyanurate|*chloroisocyanurate|troclosene|*triazinetrione|2893-78-9|51580-86-0',
-      'trichloroisocyanuric acid|symclosene|87-90-1',
+      'trichloroisocyanuric acid|*chloroisocyanuric acid|symclosene|87-90-1',
       'dichloro dimethylhydantoin|*chloro dimethylhydantoin|*chloro dimethylimidazolidine|118-52-5',
       'dichloro ethyl methylhydantoin|dichloro ethyl methylimidazolidine|89415-87-2',
     ],
@@ -72,8 +72,8 @@ export const BLEACHES: IngredientGroup[] = [
   {
     family: 'reducingAgent',
     ...CAUTION_FOR_BOTH,
-    reason: 'A stain and rust lifter. It’s harmful to swallow, and gives off toxic gas with acids.',
-    source: SOURCES.clp,
+    reason: 'A stain and rust lifter. It’s harmful to swallow, and can give off an irritating gas.',
+    source: SOURCES.hydrosulfite,
     rows: [
       'sodium hydrosulfite|hydrosulfite|dithionite|7775-14-6',
       'sodium metabisulfite|metabisulfite|7681-57-4',

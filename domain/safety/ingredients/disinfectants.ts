@@ -27,7 +27,7 @@ export const DISINFECTANTS: IngredientGroup[] = [
       'cetylpyridinium chloride',
       'benzalkonium saccharinate|*onium saccharinate|68989-01-5',
       'cetrimonium chloride|*imonium chloride|*imonium bromide|cetrimide|112-02-7',
-      'didecyldimethylammonium carbonate|*yl ammonium carbonate|*yl ammonium bicarbonate',
+      'didecyldimethylammonium carbonate|*yl ammonium carbonate|*yl ammonium bicarbonate|*yl ammonium propionate',
       'quaternary ammonium compounds|quaternary ammonium|quaternium|quats',
       'alkyl ammonium chloride|*yl ammonium chloride|*yl ammonium chlorides|*yl ammonium bromide',
     ],
@@ -84,12 +84,12 @@ export const DISINFECTANTS: IngredientGroup[] = [
     family: 'biocide',
     ...CAUTION_FOR_BOTH,
     reason: 'A harsh preservative that can cause skin allergy and irritate airways.',
-    source: SOURCES.clp,
+    source: SOURCES.aldehydes,
     thresholds: [
       {
         minPercent: 1,
         ...AVOID_FOR_BOTH,
-        reason: 'A harsh disinfectant that is toxic to swallow or breathe in.',
+        reason: 'A toxic disinfectant that can burn skin and is harmful to breathe in.',
       },
     ],
     rows: ['formaldehyde|formalin|methanal|50-00-0', 'glutaraldehyde|glutaral|111-30-8'],

@@ -84,6 +84,7 @@ export const ESSENTIAL_OILS: IngredientGroup[] = [
       'fir oil|spruce oil|abies|picea',
       'rosemary oil|rosmarinus',
       'thyme oil|thymus',
+      'oregano oil|origanum',
       'basil oil|ocimum',
       'geranium oil|pelargonium|8000-46-2',
       'patchouli oil|pogostemon|8014-09-3',

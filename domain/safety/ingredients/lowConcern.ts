@@ -17,7 +17,7 @@ export const LOW_CONCERN_INGREDIENTS: IngredientGroup[] = [
     reason: 'A mild salt or mineral.',
     source: SOURCES.epaSaferChemicals,
     rows: [
-      'sodium bicarbonate|baking soda|bicarbonate of soda|sodium hydrogen carbonate|144-55-8',
+      'sodium bicarbonate|baking soda|bicarbonate of soda|sodium hydrogen carbonate|sodium bicarbonate e500|144-55-8',
       'potassium bicarbonate',
       'sodium chloride|salt|sea salt|table salt|7647-14-5',
       'potassium chloride',

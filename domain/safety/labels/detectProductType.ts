@@ -24,7 +24,16 @@ function hasLaundryPacketFormula(ingredients: LabelIngredient[]): boolean {
   return (
     ingredients.slice(0, 2).some(({ family }) => family === 'surfactant') &&
     ingredients[0]?.family !== 'water' &&
-    ingredients.some(({ name }) => name === 'polyvinyl alcohol')
+    // A laundry sheet lists the film first.
+    ingredients.findIndex(({ name }) => name === 'polyvinyl alcohol') > 0
+  );
+}
+
+/** A drain product of this kind digests waste, and has none of a drain opener's corrosives. */
+function hasEnzymeFormula(ingredients: LabelIngredient[]): boolean {
+  return (
+    ingredients.some(({ name }) => name === 'protease' || name === 'bacillus ferment') &&
+    !ingredients.some(({ family }) => ['strongAcid', 'strongAlkali', 'chlorineBleach'].includes(family))
   );
 }
 
@@ -40,5 +49,6 @@ export function selectProductTypeRule(
 ): ProductTypeRule | null {
   const types = new Set(statedTypes);
   if (hasLaundryPacketFormula(ingredients)) types.add('laundryPacket');
+  if (hasEnzymeFormula(ingredients)) types.delete('drainOpener');
   return PRODUCT_TYPE_RULES.find((rule) => types.has(rule.type)) ?? null;
 }

@@ -20,10 +20,14 @@ const PARENT_COMPOUND_FAMILIES: IngredientFamily[] = [
   'strongAcid',
 ];
 const DERIVATIVE_CONTEXT_LENGTH = 50;
+/** A substituent or polymer before the name: "methyl-2-", "[(ethylphenyl)methyl]", "polymer with ". */
 const DERIVATIVE_PREFIX = /(?:[a-z)]-[\d,]+-|\]|polymer with [\d,-]*)$/i;
 const DERIVATIVE_SUFFIXES = [
+  // "ethylene glycol butyl ether"
   /^ (?:[a-z]+yl )?(?:ether|esters?|derivatives|sul(?:f|ph)onate|(?:mono|di)?(?:stearate|palmitate))\b/i,
+  // "sulfuric acid, sodium salt"
   /^,? (?:(?:mono|di)\S+ (?:alkyl )?esters?|[a-z]+ium salts?)\b/i,
+  // "ethanol, 2-butoxy-"
   /^, \d[\d,]*-\S+-(?:[, ]|$)/,
 ];
 

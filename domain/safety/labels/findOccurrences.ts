@@ -19,6 +19,8 @@ export interface Occurrence {
 export const MAIN_INGREDIENT_PERCENT = { diluted: 5, undiluted: 100 };
 /** An item with more words than this outside its mentions is a phrase, not one name. */
 const MAX_UNMATCHED_TOKEN_COUNT = 5;
+/** How many mentions apart a substance and its function can be. The limit keeps the search linear. */
+const MAX_NEIGHBOR_DISTANCE = 2;
 /** Matches before or at the start of a parenthesis, but not inside one: "(softener and builder)". */
 const CONJUNCTION = /^[^(]*\(?\b(?:and|with|plus)\b/i;
 /** Prose uses these families' names in other senses: "rinse with soap and water", "a green clean". */
@@ -44,7 +46,10 @@ function isDescription(text: string, mention: IngredientMention, neighbor: Ingre
 
 function getSubstanceMentions(text: string, { mentions }: Item): IngredientMention[] {
   return mentions.filter((mention, index) => {
-    const neighbors = mentions.slice(Math.max(index - 2, 0), index + 2);
+    const neighbors = mentions.slice(
+      Math.max(index - MAX_NEIGHBOR_DISTANCE, 0),
+      index + MAX_NEIGHBOR_DISTANCE + 1,
+    );
     return !neighbors.some((neighbor) => isDescription(text, mention, neighbor));
   });
 }

@@ -1,124 +1,45 @@
 import type { LabelFinding } from '@/types/safety';
 
 import { createPhraseMatcher } from './createPhraseMatcher';
-import type { Token } from './tokenizeLabel';
-
-/** The wording and codes of CLP hazard statements, and their equivalents on US labels. */
-const WARNING_STATEMENTS: (LabelFinding & { phrases: string[] })[] = [
-  {
-    title: 'Can cause burns',
-    rating: 'avoid',
-    reason: 'The label warns that it burns skin or eyes.',
-    phrases: [
-      'corrosive|corrosif|atzend|corrosivo|h314|euh071|causes burns|cause burns|chemical burns|severe burns',
-      'skin burns|eye burns|burns eyes|burns skin|burn skin|burn eyes|serious burns',
-    ],
-  },
-  {
-    title: 'Can damage eyes',
-    rating: 'avoid',
-    reason: 'The label warns that a splash can cause lasting eye damage.',
-    phrases: ['serious eye damage|severe eye damage|irreversible eye|permanent eye|blindness|h318'],
-  },
-  {
-    title: 'Poisonous',
-    rating: 'avoid',
-    reason: 'The label warns that it can be toxic or fatal.',
-    phrases: [
-      'poison|☠|extreme danger|may be fatal|fatal if|fatal in contact|toxic if|toxic in contact|toxic by',
-      'harmful or fatal if|lung damage|aspiration hazard|h300|h301|h304|h310|h311|h330|h331|h370',
-    ],
-  },
-  {
-    title: 'Can release toxic gas',
-    rating: 'caution',
-    reason: 'The label warns of dangerous gas if it meets another product.',
-    phrases: [
-      'toxic gas|toxic gases|dangerous gases|hazardous gases|toxic fumes|euh029|euh031|euh032|euh206',
-    ],
-  },
-  {
-    title: 'Long-term health warning',
-    rating: 'caution',
-    reason: 'The label warns of lasting harm to health.',
-    phrases: [
-      'cause cancer|causing cancer|genetic defects|damage fertility|damaging fertility|unborn child',
-      'damage to organs|h340|h341|h350|h351|h360|h360fd|h361|h371|h372|h373',
-    ],
-  },
-  {
-    title: 'Harmful',
-    rating: 'caution',
-    reason: 'The label warns against swallowing, touching or breathing it.',
-    phrases: ['harmful if|harmful in contact|harmful by|harmful or fatal|drowsiness|h302|h312|h332|h336'],
-  },
-  {
-    title: 'Harmful to pets',
-    rating: 'caution',
-    reason: 'The label warns that it can harm animals.',
-    phrases: [
-      'toxic to cats|toxic to dogs|toxic to birds|toxic to pets|toxic to animals',
-      'harmful to cats|harmful to dogs|harmful to birds|harmful to pets|harmful to animals',
-    ],
-  },
-  {
-    title: 'Needs protection',
-    rating: 'caution',
-    reason: 'The label asks for gloves or eye protection.',
-    phrases: ['wear gloves|rubber gloves|protective gloves|eye protection|goggles'],
-  },
-  {
-    title: 'Irritant',
-    rating: 'caution',
-    reason: 'The label warns that it irritates eyes, skin or airways.',
-    phrases: ['irritant|irritation|irritating|irritate|irritates|eye injury|h315|h319|h320|h335'],
-  },
-  {
-    title: 'Can cause allergy',
-    rating: 'caution',
-    reason: 'The label warns of allergic reactions.',
-    phrases: ['allergic reaction|allergic reactions|allergic skin|asthma symptoms|h317|h334|euh208'],
-  },
-  {
-    title: 'Flammable or pressurised',
-    rating: 'caution',
-    reason: 'Keep it away from heat and flames.',
-    phrases: ['flammable|combustible|under pressure|pressurized|oxidizer|h222|h223|h225|h226|h229|h272'],
-  },
-  {
-    title: 'Harmful to water life',
-    rating: 'caution',
-    reason: 'Keep it away from aquariums and ponds.',
-    phrases: ['toxic to aquatic|harmful to aquatic|toxic to fish|h400|h410|h411|h412'],
-  },
-  {
-    title: 'Marked “Danger”',
-    rating: 'caution',
-    reason: 'This is the strongest signal word. It can mean corrosive, toxic or very flammable.',
-    phrases: ['danger|gefahr|peligro|pericolo'],
-  },
-  {
-    title: 'Carries a warning',
-    rating: 'caution',
-    reason: 'The label is marked “Warning” or “Caution”.',
-    phrases: ['warning|caution|achtung'],
-  },
-];
+import type { TextRange, TokenizedText } from './tokenizeLabel';
+import { WARNING_STATEMENTS, type WarningStatement } from './warningStatements';
 
 /** Longer phrases that contain a warning's words without being that warning. */
 const NEUTRAL_PHRASES = [
-  'non corrosive|not corrosive|anti corrosive|no corrosive|corrosive to metals|corrosive to metal',
+  'corrosive to metals|corrosive to metal|harsh or corrosive',
   'poison center|poison centre|poison control|poison help|poison information|poison hotline|poison line',
-  'call poison|contact poison|local poison|anti poison|poison ivy|not cause burns|not burn skin',
-  'non irritant|non irritating|not irritate|non flammable|not flammable|non combustible|non toxic|not toxic',
-  'not harmful',
+  'call poison|contact poison|local poison|regional poison|nearest poison|poison unit|poison ivy',
 ];
 
-const matchStatements = createPhraseMatcher<LabelFinding | null>(() => [
-  ...WARNING_STATEMENTS.map(({ phrases, ...finding }) => ({ phrases: phrases.join('|'), value: finding })),
+const CONTEXT_LENGTH = 24;
+const NEGATION_PREFIX = /(?:\b(?:non|no|anti|without)[- ]|(?:\bnot|n['’]t)\s(?:an? |classified as )?)$/i;
+/** New Zealand's poison line is "0800 POISON". */
+const PHONE_NUMBER_PREFIX = /\b0800 $/;
+/** Follows a data sheet's heading: "Serious eye damage/eye irritation", "Aspiration hazard: not classified". */
+const HEADING_SUFFIX = /^(?: ?\/ ?(?:eye )?irritation|[ :-]+not (?:classified|applicable))/i;
+
+const matchStatements = createPhraseMatcher<WarningStatement | null>(() => [
+  ...WARNING_STATEMENTS.map((statement) => ({ phrases: statement.phrases.join('|'), value: statement })),
   { phrases: NEUTRAL_PHRASES.join('|'), value: null },
 ]);
 
-export function findWarningStatements(tokens: Token[]): LabelFinding[] {
-  return [...new Set(matchStatements(tokens).flatMap((match) => match.value ?? []))];
+function isAsserted(text: string, { start, end }: TextRange): boolean {
+  const textBefore = text.slice(Math.max(start - CONTEXT_LENGTH, 0), start);
+  const textAfter = text.slice(end, end + CONTEXT_LENGTH);
+  return (
+    !NEGATION_PREFIX.test(textBefore) &&
+    !PHONE_NUMBER_PREFIX.test(textBefore) &&
+    !HEADING_SUFFIX.test(textAfter)
+  );
+}
+
+export function findWarningStatements({ text, tokens }: TokenizedText): LabelFinding[] {
+  const matchedStatements = new Set(
+    matchStatements(tokens)
+      .filter((match) => isAsserted(text, match))
+      .map((match) => match.value),
+  );
+  return WARNING_STATEMENTS.filter(
+    (statement) => matchedStatements.has(statement) || statement.classificationPattern?.test(text),
+  );
 }

@@ -6,9 +6,12 @@ import type { TextRange } from './tokenizeLabel';
 const MAX_NAME_LENGTH = 140;
 const CONTEXT_LENGTH = 24;
 
+/** Prefixes that are not tokens: "C.I. ", "C9-11 ", "1,2-", "d-", "(R)-". */
 const LEADING_LOCANTS =
   /(?:\bc\.i\. |\bc\d+(?:-c?\d+)?[- ]|(?:\(\w{1,2}\)-|\b(?:\d{1,2}[a-z]?'?|[a-z])[,-])+[([]?)$/i;
+/** A number that ends the item: "Laureth-7", "Blue 15:1". */
 const TRAILING_NUMBER = /^(?:-|\.? )\d+(?:[/:]\d+)?[a-z]{0,2}(?= ?(?:[,;.](?!\d)|[•|\n)]|$))/i;
+/** A CAS number, or "proprietary" in its column, and everything after it. */
 const TRAILING_CAS_NUMBER = new RegExp(` \\(?(?:(?:cas\\D{0,8})?${CAS_NUMBER.source}|proprietary$).*`, 'i');
 
 function balanceParentheses(name: string): string {

@@ -8,22 +8,37 @@ const NUMBER = String.raw`\d{1,3}(?:[.,]\d+)?|\.\d+`;
 const RANGE = String.raw`(?:(?:${NUMBER}) ?%? ?(?:-|to) ?<? ?)?(${NUMBER})`;
 /** A percent sign that belongs to neither a sales claim nor a chain-length distribution ("50% C14"). */
 const PERCENT = String.raw` ?(?:%|percent)(?! ?(?:c\d|natural|plant|bio|organic|more|extra free|less|recycled|of (?:germs|bacteria|viruses)))`;
+/** Up to three words between a name and its percentage: "5% w/w of". */
 const WORDS = '(?:[a-z/]+ ){0,3}';
+/** "<1%" and "<0.5%" state a trace. A higher limit is a band, which gives no concentration. */
+const TRACE_LIMIT = String.raw`(?:[<≤] ?(?=[01]\b))?`;
 
+/** The end of "acetic acid (vinegar): 5%". */
 const PERCENT_AFTER_NAME = new RegExp(
-  String.raw`^ ?(?:\([^()%]*\))?${WORDS}[\s(),:*>≥=-]{0,5}(?:< ?(?=[01]\b))?${RANGE}${PERCENT}`,
+  String.raw`^ ?(?:\([^()%]*\))?${WORDS}[\s(),:*>≥=-]{0,5}${TRACE_LIMIT}${RANGE}${PERCENT}`,
   'i',
 );
+/** The start of "30% acetic acid", but not of the band "<5% soap". */
 const PERCENT_BEFORE_NAME = new RegExp(
   String.raw`(?<![\d.,]|(?:<|than) ?)${RANGE}${PERCENT}:? ?${WORDS}$`,
   'i',
 );
 /** In "acid, 30% soap" the percentage belongs to the next item. */
 const NEXT_ITEM_PERCENT = /^[^%]*(?:,\s|\n)[^%]*% ?(?!acidity|solution|w\/|v\/)[a-z]/i;
-const TABLE_COLUMN = new RegExp(String.raw`${CAS_NUMBER.source}\)? ${RANGE}(?![\d-])`);
-const PERCENTAGE_BAND =
-  /(?:[<≤‹]|less\sthan|under|below)\s?(?:5|15|30)\s?%|\b(?:5\s?%?\s?(?:-|to)\s?15|15\s?%?\s?(?:-|to)\s?30)\s?%|(?:[>≥]|more\sthan|over)\s?30\s?%|\b30\s?%\s?(?:\+|(?:and|or)\s(?:more|over))/i;
+const EC_NUMBER = String.raw`\d{3}-\d{3}-\d`;
+/** A data sheet's concentration column, which has no percent sign: "1310-73-2 215-185-5 ≥ 5 - < 10". */
+const TABLE_COLUMN = new RegExp(
+  String.raw`${CAS_NUMBER.source}\)? (?:${EC_NUMBER} )?(?:[>≥]=? ?)?${TRACE_LIMIT}${RANGE}(?![\d-])`,
+);
+const PERCENTAGE_BANDS = [
+  /(?:[<≤‹]|less\sthan|under|below)\s?(?:5|15|30)\s?%/i,
+  /\b5\s?%?\s?(?:-|to)\s?15\s?%/i,
+  /\b15\s?%?\s?(?:-|to)\s?30\s?%/i,
+  /(?:[>≥]|(?:more|greater)\sthan|over)\s?30\s?%/i,
+  /\b30\s?%\s?(?:\+|(?:and|or)\s(?:more|over))/i,
+];
 const ANY_PERCENT = new RegExp(String.raw`(?<![\d.,])(\d{1,2}(?:\.\d)?)${PERCENT}`, 'i');
+/** "6% acidity" or "acidity: 6%". */
 const STRENGTH = new RegExp(
   String.raw`${ANY_PERCENT.source}(?= (?:acidity|strength|concentrat))|(?<=(?:acidity|strength|concentration):? )${ANY_PERCENT.source}`,
   'i',
@@ -56,5 +71,5 @@ export function findProductStrength(labelText: string, productName: string): num
 
 /** Detects the bands of an EU detergent label: "<5%", "5-15%", "15-30%", "30% and more". */
 export function hasPercentageBands(text: string): boolean {
-  return PERCENTAGE_BAND.test(text);
+  return PERCENTAGE_BANDS.some((pattern) => pattern.test(text));
 }

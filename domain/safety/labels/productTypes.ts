@@ -88,7 +88,7 @@ export const PRODUCT_TYPE_RULES: ProductTypeRule[] = [
     title: 'Descaler',
     rating: 'caution',
     reason: 'Descalers are acidic enough to irritate eyes and skin.',
-    source: SOURCES.clp,
+    source: SOURCES.descalingAcids,
     phrases: 'descaler|limescale remover',
     nameKeywords: 'descaling|limescale',
   },

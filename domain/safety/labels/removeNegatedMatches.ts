@@ -7,11 +7,19 @@ function joinPatterns(patterns: RegExp[]): RegExp {
   return new RegExp(patterns.map((pattern) => pattern.source).join('|'), 'gi');
 }
 
+/** The names that share a later "-free": "dye-, alcohol- and " or "alcohol and ". */
+const EARLIER_FREE_OF_NAMES = /(?:[a-z]+-,? ){0,5}(?:(?:(?<![a-z]{3} )[a-z]+ )?(?:and|&) )?/;
+/** Excludes "free of", "free available chlorine" and "free & clear", which don't negate the previous word. */
+const FREE_SUFFIX = /(?:-\n?| )free\b(?! (?:of|from|available|(?:and|&) clear)\b)/;
+
 /** Negations that apply to the words that they match. */
 const WORD_NEGATION = joinPatterns([
-  /\b(?:[a-z]+-,? ){0,5}(?:(?:(?<![a-z]{3} )[a-z]+ )?(?:and|&) )?[a-z]+(?:-\n?| )free\b(?! (?:of|from|available|(?:and|&) clear)\b)/,
+  new RegExp(`\\b${EARLIER_FREE_OF_NAMES.source}[a-z]+${FREE_SUFFIX.source}`),
   /\b[a-z]+ (?:alternative|substitute)/,
-  /\b(?:non[- ]|(?<![\d.,])0 ?% )[a-z]+/,
+  /\b[a-z]+-(?:sensitive|resistant)/,
+  /\bammonia (?:odou?r|smell)/,
+  // "non-chlorine", "0% parabens"
+  /\b(?:non[- ]|zero |(?<![\d.,])0 ?% )[a-z]+/,
   /\b(?:may|can|will|not) bleach\b/,
 ]);
 /** Negations that apply to the words after them. */
@@ -21,19 +29,30 @@ const CLAUSE_NEGATION = joinPatterns([
   /(?:\bnot|n['’]t|\bnever)\s(?:contains?|include|made\swith|an?)\b:?/,
   /(?:\bnot|n['’]t|\bnever|\bavoid|\bif|\bwhen)\s(?:be\s)?(?:mix|combin)[a-z]*/,
   /(?:\bnot|n['’]t|\bnever)\s(?:be\s)?used?\s(?:[a-z]+\s){0,4}?(?:with|after)\b/,
+  /(?:\bnot|n['’]t|\bnever)\sadd\b/,
+  /\b(?:(?:safer|gentler|milder)\sthan|as\seffective\sas)\b/,
+  /\bwe\s(?:never|do\snot|don['’]t)\suse\b/,
+  /\b(?:incompatible\smaterials|materials\sto\savoid|decomposition\sproducts)\b:?/,
+  /\baway\sfrom\b(?!\s(?:children|pets|heat|eyes))/,
   /\b(?:incompatible|reacts?|contact)\swith\b(?!\s(?:eyes|skin))/,
-  /\b(?:without|unlike|instead\sof|alternative\sto|may\srelease|releases|liberates)\b/,
+  /\b(?:without|unlike|instead\sof|alternative\sto|may\srelease|releases|liberates)\b:?/,
+  // Excludes "CAS no" and "no splash bleach".
   /(?<!\bcas[- ])\bno(?= (?!splash|drip|rinse|scrub|streak)[a-z])/,
 ]);
-const SENTENCE_END =
+/** The end of a sentence, or a word that turns to what the product does contain. */
+const SCOPE_END =
   /[.!?](?:\s|$)|:|\n ?\n|\b(?:but|just|only|ingredients?|(?<!(?:that|which)\s)contains|made\swith)\b/i;
 /** A capitalized line starts a new statement unless the previous line is visibly unfinished. */
 const STATEMENT_LINE =
   /(?<!^|,|\b(?:or|and|with|as|other|containing|OR|AND|WITH|AS|OTHER|CONTAINING)) ?\n ?[^a-z ]/;
+/** The rest of a parenthesis that opened before the negation. */
 const UNOPENED_PARENTHESIS = /^[^()]*(?=\))/;
+/** A list up to the item after its last "or". */
 const ALTERNATIVES = /^[^]*\bn?or\b[^,;•]*/i;
 const FIRST_ITEM = /^[^,;•]*/;
+/** Text that ends inside a list item other than the first. */
 const OPEN_LIST = /[,;•][^,;•.!?\n]*$/;
+/** A percentage above zero. */
 const CONCENTRATION = /^ ?\(?(?:0\.|[1-9])[\d.]* ?%/;
 const MAX_CONCENTRATION_LENGTH = 10;
 
@@ -45,7 +64,7 @@ function truncateAt(text: string, pattern: RegExp): string {
 /** Returns the number of characters after `negation` that it applies to. */
 function getScopeLength(text: string, negation: TextRange): number {
   const followingText = text.slice(negation.end, negation.end + MAX_SCOPE_LENGTH);
-  const sentence = truncateAt(truncateAt(followingText, SENTENCE_END), STATEMENT_LINE);
+  const sentence = truncateAt(truncateAt(followingText, SCOPE_END), STATEMENT_LINE);
   const clause = UNOPENED_PARENTHESIS.exec(sentence)?.[0] ?? sentence;
 
   // In "water, no dyes, bleach" the later items are ingredients, unless "or" ties them to the negation.

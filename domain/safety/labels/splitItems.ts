@@ -18,7 +18,7 @@ const NAME_CONTINUATION =
 /** Claims, strengths and table headings that sit among ingredients. */
 const ANNOTATION = new RegExp(
   [
-    '^(?:biodegradable|hypoallergenic|vegan|unscented|non-?toxic|[a-z]+[- ]free|no [a-z]+)$',
+    '^(?:biodegradable|hypoallergenic|vegan|unscented|non-?(?:toxic|corrosive|caustic|abrasive|flammable)|[a-z]+[- ]free|no [a-z]+)$',
     '^(?:acidity|solution|usp|food grade|also|and)$',
     '^(?:components? |common name and synonyms )?cas\\b\\D*$',
   ].join('|'),

@@ -24,6 +24,7 @@ const matchMarkers = createPhraseMatcher<SectionKind>(() => [
     phrases: [
       'active ingredient|active ingredients|inactive ingredients|inert ingredients|other ingredients',
       'key ingredients|main ingredients|ingredients include|hazardous components|chemical name',
+      'active constituent|active constituents',
     ].join('|'),
   },
   {
@@ -31,7 +32,7 @@ const matchMarkers = createPhraseMatcher<SectionKind>(() => [
     phrases: [
       'danger|warning|warnings|caution|signal word|hazard|hazards|precautionary|precautions|first aid|causes',
       'harmful|may|keep|do not|never|avoid|if|in case|call|wear|wash|rinse|remove|continue|immediately',
-      'directions|instructions|how to|to use|use|for|apply|spray|wipe|shake|store|storage|dispose|recycle',
+      'directions|instructions|how to|read|to use|use|for|apply|spray|wipe|shake|store|storage|dispose|recycle',
       'made in|manufactured|distributed|net|epa|questions|please|ufi|visit|www|kills|safe for|safe on|the|this|our|we|you|it',
       'no|not|free of|free from|does not|contains no|contains gas',
     ].join('|'),
@@ -50,6 +51,9 @@ function isMarkerInEffect(text: string, marker: PhraseMatch<SectionKind>, firstT
       return startsStatement(text, firstToken);
     case 'fullList':
       return firstToken.boundary !== 'none' || text.charAt(marker.end) === ':';
+    case 'containsList':
+      // In parentheses it describes one item: "vinegar (made from corn)".
+      return text.charAt(marker.start - 1) !== '(';
     default:
       return true;
   }

@@ -22,11 +22,17 @@ export interface TokenizedText {
   tokens: Token[];
 }
 
+/** A CAS number, or a run of digits, letters of any script and the skull pictogram. */
 const WORD = new RegExp(`${CAS_NUMBER.source}|[\\da-zA-Z\\u00c0-\\u1fff\\u2620\\u3040-\\ud7ff]+`, 'g');
+/** A number, chain length, quantity or single letter: "2", "C12", "7EO", "500ml", "N". */
 const LOCANT = /^(?:c?\d+(?:[a-z]|eo|ml|oz)?|[a-z])$/i;
+/** Words whose full stop ends no sentence. */
 const ABBREVIATION = /^(?:no|denat|derivs|compds?|alc|unsatd|reg|wt)$/i;
+/** Final punctuation, except in initials such as "C.I.", or a blank line. */
 const SENTENCE_END = /(?<![a-z]\.[a-z])[.!?](?=\s|$)|\n ?\n/i;
+/** Excludes the commas between locants: "1,2-", "N,N-". */
 const ITEM_SEPARATOR = /^,|,(?![\dn])|[;:•|]| [&+] /i;
+/** A line break, or a spaced dash, asterisk or slash outside a numeric range. */
 const LINE_SEPARATOR = /\n|(?<![\d%]) [-*/] /;
 
 /** Maps lowercase `text` to a form in which British spellings and letters that OCR confuses are equal. */

@@ -2,12 +2,17 @@ import { isCue, isInstructionVerb, type Term } from './terms';
 import { splitWords } from './words';
 
 /** After a comma, these words start a new statement instead of continuing a list. */
-const statementOpeners = new Set(splitWords('a as you just instead always now next'));
+const STATEMENT_OPENERS = new Set(splitWords('a as you just instead always now next'));
 
 /** Omitted, so that "and slowly add" starts a clause as "and add" does. */
-const adverbs = new Set(
+const ADVERBS = new Set(
   splitWords('also carefully finally gently gradually lightly optionally quickly slowly'),
 );
+
+const NEGATED_VERBS = new Set(splitWords("not doesn't won't isn't can't cannot"));
+
+/** After a negated verb, these cancel the negation: "never use it without bleach" advises bleach. */
+const EXCEPTION_WORDS = new Set(['without', 'unless', 'except', 'other than']);
 
 function startsClause(terms: Term[], index: number, currentClause: Term[]): boolean {
   const term = terms[index];
@@ -19,20 +24,25 @@ function startsClause(terms: Term[], index: number, currentClause: Term[]): bool
   if (isInstructionVerb(term)) return !isInstructionVerb(terms[index - 2]);
 
   const isIntroduction = isCue(currentClause[0], 'condition', 'preposition');
-  return previousText === ',' && (isIntroduction || statementOpeners.has(term?.text ?? ''));
+  return previousText === ',' && (isIntroduction || STATEMENT_OPENERS.has(term?.text ?? ''));
 }
 
 /** Splits the terms of one sentence into clauses. A negation never extends beyond its clause. */
 export function splitClauses(sentenceTerms: Term[]): Term[][] {
-  const terms = sentenceTerms.filter((term) => !adverbs.has(term.text));
+  const terms = sentenceTerms.filter((term) => !ADVERBS.has(term.text));
   let currentClause: Term[] = [];
   const clauses = [currentClause];
+  let isNegated = false;
   terms.forEach((term, index) => {
-    if (startsClause(terms, index, currentClause)) {
+    const isDoubleNegative = isNegated && EXCEPTION_WORDS.has(term.text);
+    if (isDoubleNegative || startsClause(terms, index, currentClause)) {
       currentClause = [];
       clauses.push(currentClause);
+      isNegated = false;
     }
+    if (isDoubleNegative) return;
     currentClause.push(term);
+    isNegated ||= isCue(term, 'prohibition') || NEGATED_VERBS.has(term.text);
   });
   return clauses;
 }

@@ -1,5 +1,5 @@
 /** Comma-separated phrases that show what a sentence does with a substance. The longest match wins. */
-export const cueDefinitions = [
+export const CUE_DEFINITIONS = [
   {
     // Negates the rest of its clause.
     cue: 'prohibition',
@@ -13,7 +13,8 @@ export const cueDefinitions = [
     phrases: `no, not, without, doesn't, won't, isn't, hasn't, can't, cannot, instead of, rather than,
       other than, in place of, free of, free from, no need for, without the need for, unlike,
       alternative to, substitute for, replacement for, replace, swap, skip, omit, leave out, safer than,
-      gentler than, milder than, trace of, label, rinse off any, rinse away any, instead of reaching for`,
+      gentler than, milder than, trace of, label, rinse off any, rinse away any, instead of reaching for,
+      works as well as, as effective as`,
   },
   {
     // Negates the substance before it.
@@ -30,7 +31,8 @@ export const cueDefinitions = [
       should never, must never, should not, must not, shouldn't, mustn't, never be, cannot be, can't be,
       not safe, isn't safe, not suitable, unsuitable, not recommended, not needed, isn't needed,
       not necessary, unnecessary, too harsh, too acidic, sensitive to, dull the, irritant, release fumes,
-      create fumes, produce fumes, give off fumes`,
+      create fumes, produce fumes, give off fumes, pressure can build, pressure builds, build up pressure,
+      chlorine fumes, release chlorine`,
   },
   {
     cue: 'combine',
@@ -44,6 +46,7 @@ export const cueDefinitions = [
   },
   { cue: 'wash', phrases: 'wash, clean, pre-clean, scrub, wipe, mop, soak, rub' },
   { cue: 'use', phrases: 'use, try, substitute, swap in, choose, include' },
+  { cue: 'benefit', phrases: 'helps, kills, removes, gets rid of, eliminates, tackles, lifts, whitens' },
   { cue: 'rinse', phrases: 'rinse, rinsed, after rinsing' },
   { cue: 'allIngredients', phrases: 'both, the two, them, everything, ingredients' },
   { cue: 'beforehand', phrases: 'first, before, beforehand' },
@@ -81,12 +84,12 @@ export const cueDefinitions = [
     phrases: `but, then, so, because, since, however, although, though, simply, by adding, by mixing,
       by using, while adding, while mixing, when adding, before adding, after adding, until you add,
       while you add, as you add, when you add, before you add, when you pour, as you pour, while pouring,
-      before you spray, before spraying, before you apply, before applying`,
+      before you spray, before spraying, before you apply, before applying, while the`,
   },
   {
     cue: 'measure',
     phrases: `splash of, dash of, squirt of, scoop of, capful of, spoonful of, drop of, pinch of, cup of,
-      teaspoon of, tablespoon of, tsp of, tbsp of, ml of, bottle of`,
+      teaspoon of, tablespoon of, tsp of, tbsp of, ml of, bottle of, teaspoon, tablespoon, tsp, tbsp`,
   },
   { cue: 'listSeparator', phrases: 'and, or, nor' },
   {
@@ -112,7 +115,8 @@ export const cueDefinitions = [
       uric acid, gas hob, gas stove, toilet lid, sealed wood, sealed floor, sealed surface, door seal,
       rubber seal, pumice stone, pizza stone, engineered stone, faux marble, marble effect, marble look,
       stone effect, lighten or bleach, fade or bleach, toxic mould, toxic mold, dangerous germs,
-      dangerous bacteria, water damage, before rinsing`,
+      dangerous bacteria, water damage, before rinsing, don't come, do not come, don't lift, do not lift,
+      don't budge, do not budge, don't shift, do not shift`,
   },
   {
     // Turns a negation into a limit on the amount: "don't add too much vinegar" uses vinegar.
@@ -121,4 +125,4 @@ export const cueDefinitions = [
   },
 ] as const;
 
-export type Cue = (typeof cueDefinitions)[number]['cue'];
+export type Cue = (typeof CUE_DEFINITIONS)[number]['cue'];

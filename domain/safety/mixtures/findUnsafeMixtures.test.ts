@@ -38,6 +38,7 @@ describe('sealed containers', () => {
     'Pour baking soda down the drain, then add vinegar.',
     'Sprinkle baking soda on the hob. Put vinegar in a spray bottle and mist it.',
     'Mix peroxide and baking soda in a bowl. Never store it in a sealed jar.',
+    'Mix peroxide and baking soda. Pressure builds in a sealed jar.',
     'Mix citric acid and baking soda. Keep the powder in an airtight jar.',
     'Mix citric acid, baking soda and a little water. Leave to harden. Keep in an airtight jar.',
   ])('allows "%s"', (text) => {

@@ -2,7 +2,7 @@ import { isRinsedBetween, isSealedTogether, removePrewashes, type SubstancePair 
 import { listTerms, parseAdvice, type Sentence } from './parseAdvice';
 import { mayContain, type Substance } from './substances/substance';
 import { hasCue, isCue, listSubstances, type Term } from './terms';
-import { unsafeMixtures, type UnsafeMixture } from './unsafeMixtures';
+import { UNSAFE_MIXTURES, type UnsafeMixture } from './unsafeMixtures';
 
 function matchesSecond(substance: Substance, { first, second }: UnsafeMixture): boolean {
   if (second !== 'anyOther') return mayContain(substance, second);
@@ -34,7 +34,7 @@ export function findUnsafeMixtures(sentences: Sentence[], ingredientTerms: Term[
     return true;
   }
 
-  return unsafeMixtures.filter((mixture) =>
+  return UNSAFE_MIXTURES.filter((mixture) =>
     listPairs(mixture, substances).some((pair) => isUnsafe(pair, mixture)),
   );
 }

@@ -4,7 +4,7 @@ import type { ProductType } from '@/domain/safety/labels/productTypes';
 import type { ProductLabel } from '@/types/safety';
 import type { Family } from './substances/substance';
 
-const familiesByIngredientFamily: Partial<Record<IngredientFamily, Family[]>> = {
+const FAMILIES_BY_INGREDIENT_FAMILY: Partial<Record<IngredientFamily, Family[]>> = {
   acid: ['acid'],
   alcohol: ['alcohol'],
   ammonia: ['ammonia'],
@@ -15,7 +15,7 @@ const familiesByIngredientFamily: Partial<Record<IngredientFamily, Family[]>> = 
   strongAlkali: ['strongAlkali'],
 };
 
-const familiesByProductType: Partial<Record<ProductType, Family[]>> = {
+const FAMILIES_BY_PRODUCT_TYPE: Partial<Record<ProductType, Family[]>> = {
   descaler: ['acid'],
   drainOpener: ['drainOpener'],
   ovenCleaner: ['strongAlkali'],
@@ -23,12 +23,8 @@ const familiesByProductType: Partial<Record<ProductType, Family[]>> = {
   toiletCleaner: ['toiletCleaner'],
 };
 
-export function getIngredientFamilies(name: string, family: IngredientFamily): Family[] {
-  return name === 'acetic acid' ? ['vinegar', 'acid'] : (familiesByIngredientFamily[family] ?? []);
-}
-
-export function getProductTypeFamilies(productType: ProductType): Family[] {
-  return familiesByProductType[productType] ?? [];
+function getIngredientFamilies(name: string, family: IngredientFamily): Family[] {
+  return name === 'acetic acid' ? ['vinegar', 'acid'] : (FAMILIES_BY_INGREDIENT_FAMILY[family] ?? []);
 }
 
 /** Returns the families of the mixture table that a product belongs to, by its ingredients or its type. */
@@ -38,5 +34,6 @@ export function listLabelFamilies(label: ProductLabel): Family[] {
     // A trace of alkali only adjusts the pH, as in dish soap.
     .filter(({ family, percent }) => family !== 'strongAlkali' || percent > 0)
     .flatMap(({ name, family }) => getIngredientFamilies(name, family));
-  return productType ? [...ingredientFamilies, ...getProductTypeFamilies(productType)] : ingredientFamilies;
+  const productTypeFamilies = productType ? (FAMILIES_BY_PRODUCT_TYPE[productType] ?? []) : [];
+  return [...ingredientFamilies, ...productTypeFamilies];
 }

@@ -32,6 +32,14 @@ it.each([
   'If you add bleach, rinse well.',
   'Avoid splashes and carefully add the bleach.',
   'Bleach keeps mould away from grout.',
+  'Never use it without adding bleach.',
+  'It won’t clean without bleach.',
+  'Do not apply it unless you add bleach.',
+  'Never dilute it with anything except bleach.',
+  'Bleach eliminates dangerous spores.',
+  'Bleach is unnecessary, but you can add some.',
+  'Marks that don’t shift need bleach.',
+  'Keep pets out while the bleach works.',
   'Keep some bleach in the mixture.',
 ])('reads "%s" as advice to use bleach', (text) => {
   expect(listAdvisedTexts(text)).toContain('bleach');
@@ -62,6 +70,8 @@ it.each([
   'Contains no ammonia, bleach or dyes.',
   'Use this instead of bleach.',
   'Try this instead of reaching for bleach.',
+  'Never use it after bleach without rinsing.',
+  'It is as effective as bleach.',
   'A gentle bleach alternative.',
   'It is bleach- and ammonia-free.',
   'Peroxide can bleach dark fabric.',

@@ -71,7 +71,7 @@ function isKeepOffClause(clause: Term[]): boolean {
 function isWarning(clause: Term[]): boolean {
   if (isKeepOffClause(clause)) return true;
   const firstCue = removeNegatedTerms(clause).find(
-    (term) => term.cue === 'hazard' || isInstructionVerb(term),
+    (term) => isCue(term, 'hazard', 'benefit') || isInstructionVerb(term),
   );
   return isCue(firstCue, 'hazard') && !hasCue(clause, 'inRecipe');
 }
@@ -83,11 +83,21 @@ function isConditionOfWarning(clause: Term[], nextClause: Term[] = []): boolean 
   return isPrecaution || isWarning(nextClause);
 }
 
+/** Matches the second clause of "bleach is not necessary, but it helps", which turns a warning into advice. */
+function isConcession(clause: Term[] = []): boolean {
+  if (clause[0]?.text !== 'but' || clause.some((term) => term.substance)) return false;
+  return hasCue(removeNegatedTerms(clause), 'benefit', 'combine');
+}
+
+function isAdvice(clause: Term[], nextClause?: Term[]): boolean {
+  return isWarning(clause) ? isConcession(nextClause) : !isConditionOfWarning(clause, nextClause);
+}
+
 function parseSentence(text: string): Sentence {
   const allTerms = parseTerms(text);
   const clauses = splitClauses(allTerms);
   const terms = clauses
-    .filter((clause, index) => !isWarning(clause) && !isConditionOfWarning(clause, clauses[index + 1]))
+    .filter((clause, index) => isAdvice(clause, clauses[index + 1]))
     .flatMap(removeNegatedTerms);
   return { terms, hasNegation: hasCue(allTerms, 'prohibition', 'exclusion', 'hazard') };
 }

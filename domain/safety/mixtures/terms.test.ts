@@ -1,12 +1,12 @@
-import { cueDefinitions } from './cues';
-import { parseTerms, substances } from './terms';
+import { CUE_DEFINITIONS } from './cues';
+import { parseTerms, SUBSTANCES } from './terms';
 
 it('takes the longest known phrase', () => {
   expect(parseTerms('Lemon oil or lemons').map((term) => term.text)).toEqual(['lemon oil', 'or', 'lemon']);
 });
 
 it('gives each substance name one meaning', () => {
-  const shadowedNames = substances.flatMap((substance) =>
+  const shadowedNames = SUBSTANCES.flatMap((substance) =>
     substance.names.split(',').filter((name) => parseTerms(name)[0].substance !== substance),
   );
 
@@ -14,7 +14,7 @@ it('gives each substance name one meaning', () => {
 });
 
 it('gives each cue phrase one meaning', () => {
-  const shadowedPhrases = cueDefinitions.flatMap(({ cue, phrases }) =>
+  const shadowedPhrases = CUE_DEFINITIONS.flatMap(({ cue, phrases }) =>
     phrases.split(',').filter((phrase) => parseTerms(phrase)[0].cue !== cue),
   );
 

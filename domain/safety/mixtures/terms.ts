@@ -1,7 +1,7 @@
-import { cueDefinitions, type Cue } from './cues';
-import { chemicals } from './substances/chemicals';
-import { pantry } from './substances/pantry';
-import { products } from './substances/products';
+import { CUE_DEFINITIONS, type Cue } from './cues';
+import { CHEMICALS } from './substances/chemicals';
+import { PANTRY } from './substances/pantry';
+import { PRODUCTS } from './substances/products';
 import type { Substance } from './substances/substance';
 import { splitWords } from './words';
 
@@ -15,15 +15,15 @@ export interface Term {
 
 type PhraseIndex = Map<string, { words: string[]; term: Term }[]>;
 
-export const substances = [...chemicals, ...products, ...pantry];
+export const SUBSTANCES = [...CHEMICALS, ...PRODUCTS, ...PANTRY];
 
 /** Built on first use, to keep it out of the app's start-up. */
 let phrasesByFirstWord: PhraseIndex | undefined;
 
 function buildPhraseIndex(): PhraseIndex {
   const definitions = [
-    ...substances.map((substance) => ({ phrases: substance.names, substance })),
-    ...cueDefinitions,
+    ...SUBSTANCES.map((substance) => ({ phrases: substance.names, substance })),
+    ...CUE_DEFINITIONS,
   ];
   const index: PhraseIndex = new Map();
   for (const { phrases, ...meaning } of definitions) {

@@ -11,20 +11,21 @@ export interface UnsafeMixture {
   exception?: 'rinsedBetween' | 'notSealed';
 }
 
-const sources = {
+const SOURCES = {
   cdc: 'https://cdc.gov/hygiene/about/cleaning-and-disinfecting-with-bleach.html',
   westVirginiaLtap: 'https://www.wvltap.org/tailgate/dangerous-cleaning-concoctions',
   idealHome: 'https://www.idealhome.co.uk/news/cleaning-products-you-should-never-mix-246007',
   bleachDataSheet: 'Clorox Germicidal Bleach safety data sheet',
   drainOpenerDataSheet: 'Liquid-Plumr Urgent Clear safety data sheet',
   scienceInsights: 'https://scienceinsights.org/what-happens-when-you-mix-hydrogen-peroxide-and-bleach',
+  biologyInsights: 'https://biologyinsights.com/can-you-mix-peroxide-and-ammonia',
   syndicateSafety: 'https://syndicatesafety.com/?p=1139',
   askSheet: 'https://docslib.org/doc/1345119/accessing-safety-knowledge-ask-sheet-household-chemicals',
   catCenter:
     'https://www.catcenter.org/Pages/KnowledgeBase/Documents/22_spraying_urine_marking/THE%20RECIPE.asp',
 };
 
-const harms = {
+const HARMS = {
   toxicGas: 'Together they give off a toxic gas.',
   toxicFumes: 'Together they give off toxic fumes.',
   irritantFumes: 'Together they give off fumes that irritate the eyes and lungs.',
@@ -34,65 +35,66 @@ const harms = {
   unknownReaction: 'Together they can react and give off harmful fumes.',
 };
 
-export const bleachWithAnyOther: UnsafeMixture = {
+export const BLEACH_WITH_ANY_OTHER: UnsafeMixture = {
   first: 'chlorineBleach',
   second: 'anyOther',
-  harm: harms.unknownReaction,
-  source: sources.cdc,
+  harm: HARMS.unknownReaction,
+  source: SOURCES.cdc,
   exception: 'rinsedBetween',
 };
 
 /** Ordered from the most harmful. */
-export const unsafeMixtures: UnsafeMixture[] = [
-  { first: 'chlorineBleach', second: 'acid', harm: harms.toxicGas, source: sources.westVirginiaLtap },
-  { first: 'chlorineBleach', second: 'ammonia', harm: harms.toxicFumes, source: sources.westVirginiaLtap },
-  { first: 'chlorineBleach', second: 'toiletCleaner', harm: harms.toxicGas, source: sources.bleachDataSheet },
-  { first: 'chlorineBleach', second: 'alcohol', harm: harms.toxicFumes, source: sources.idealHome },
-  { first: 'drainOpener', second: 'drainOpener', harm: harms.toxicGas, source: sources.drainOpenerDataSheet },
-  { first: 'drainOpener', second: 'acid', harm: harms.toxicGas, source: sources.drainOpenerDataSheet },
-  { first: 'drainOpener', second: 'ammonia', harm: harms.toxicGas, source: sources.drainOpenerDataSheet },
+export const UNSAFE_MIXTURES: UnsafeMixture[] = [
+  { first: 'chlorineBleach', second: 'acid', harm: HARMS.toxicGas, source: SOURCES.westVirginiaLtap },
+  { first: 'chlorineBleach', second: 'ammonia', harm: HARMS.toxicFumes, source: SOURCES.westVirginiaLtap },
+  { first: 'chlorineBleach', second: 'toiletCleaner', harm: HARMS.toxicGas, source: SOURCES.bleachDataSheet },
+  { first: 'chlorineBleach', second: 'alcohol', harm: HARMS.toxicFumes, source: SOURCES.idealHome },
+  { first: 'drainOpener', second: 'drainOpener', harm: HARMS.toxicGas, source: SOURCES.drainOpenerDataSheet },
+  { first: 'drainOpener', second: 'acid', harm: HARMS.toxicGas, source: SOURCES.drainOpenerDataSheet },
+  { first: 'drainOpener', second: 'ammonia', harm: HARMS.toxicGas, source: SOURCES.drainOpenerDataSheet },
   {
     first: 'drainOpener',
     second: 'toiletCleaner',
-    harm: harms.toxicGas,
-    source: sources.drainOpenerDataSheet,
+    harm: HARMS.toxicGas,
+    source: SOURCES.drainOpenerDataSheet,
   },
   {
     first: 'chlorineBleach',
     second: 'peroxide',
-    harm: harms.violentReaction,
-    source: sources.scienceInsights,
+    harm: HARMS.violentReaction,
+    source: SOURCES.scienceInsights,
   },
-  { first: 'strongAcid', second: 'strongAlkali', harm: harms.violentReaction, source: sources.askSheet },
+  { first: 'strongAcid', second: 'strongAlkali', harm: HARMS.violentReaction, source: SOURCES.askSheet },
+  { first: 'peroxide', second: 'ammonia', harm: HARMS.violentReaction, source: SOURCES.biologyInsights },
   {
     first: 'peroxide',
     second: 'vinegar',
-    harm: harms.corrosiveAcid,
-    source: sources.idealHome,
+    harm: HARMS.corrosiveAcid,
+    source: SOURCES.idealHome,
     exception: 'rinsedBetween',
   },
-  { first: 'chlorineBleach', second: 'urine', harm: harms.irritantFumes, source: sources.syndicateSafety },
-  { first: 'toiletCleaner', second: 'toiletCleaner', harm: harms.unknownReaction, source: sources.askSheet },
+  { first: 'chlorineBleach', second: 'urine', harm: HARMS.irritantFumes, source: SOURCES.syndicateSafety },
+  { first: 'toiletCleaner', second: 'toiletCleaner', harm: HARMS.unknownReaction, source: SOURCES.askSheet },
   {
     first: 'carbonate',
     second: 'acid',
-    harm: harms.burstContainer,
-    source: sources.syndicateSafety,
+    harm: HARMS.burstContainer,
+    source: SOURCES.syndicateSafety,
     exception: 'notSealed',
   },
   {
     first: 'carbonate',
     second: 'peroxide',
-    harm: harms.burstContainer,
-    source: sources.catCenter,
+    harm: HARMS.burstContainer,
+    source: SOURCES.catCenter,
     exception: 'notSealed',
   },
-  bleachWithAnyOther,
+  BLEACH_WITH_ANY_OTHER,
   {
     first: 'disinfectant',
     second: 'anyOther',
-    harm: harms.unknownReaction,
-    source: sources.cdc,
+    harm: HARMS.unknownReaction,
+    source: SOURCES.cdc,
     exception: 'rinsedBetween',
   },
 ];

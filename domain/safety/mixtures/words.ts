@@ -1,11 +1,20 @@
 /** The first hyphen of "bleach- and ammonia-free". */
-const suspendedHyphenPattern = /-(?=,? (?:and|or) [a-z]+-free)/g;
+const SUSPENDED_HYPHEN_PATTERN = /-(?=,? (?:and|or) [a-z]+-free)/g;
 
-const abbreviationPattern = /\b(e\.g|i\.e|mr|dr|incl)\./gi;
+const ABBREVIATION_PATTERN = /\b(e\.g|i\.e|mr|dr|incl)\./gi;
+
+/** Accents, soft hyphens, zero-width spaces and apostrophes. */
+const IGNORED_CHARACTERS = /[\u0300-\u036f]|[\u00ad\u200b'’]/g;
+
+/** A run of digits and letters of any script, a parenthesis or a comma. */
+const TOKEN = /[a-z0-9\u00df-\u1fff\u3040-\ud7ff]+|[(),]/g;
+
+/** Excludes "gas" and "its". */
+const MIN_PLURAL_LENGTH = 4;
 
 /** Crude, but applied alike to the text and to the phrases that it is compared with. */
 function removePluralEnding(word: string): string {
-  if (word.length <= 3 || !word.endsWith('s') || word.endsWith('ss')) return word;
+  if (word.length < MIN_PLURAL_LENGTH || !word.endsWith('s') || word.endsWith('ss')) return word;
   return word.slice(0, /(ch|sh|x)es$/.test(word) ? -2 : -1);
 }
 
@@ -18,14 +27,14 @@ export function splitWords(text: string): string[] {
     .replace(/[™®]/g, ' ')
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f]|[\u00ad\u200b'’]/g, '')
-    .replace(suspendedHyphenPattern, ' free')
+    .replace(IGNORED_CHARACTERS, '')
+    .replace(SUSPENDED_HYPHEN_PATTERN, ' free')
     .replace(/[:–—]| - /g, ',')
     .replace(/[&+/]/g, ' and ')
-    .match(/[a-z0-9\u00df-\u1fff\u3040-\ud7ff]+|[(),]/g);
+    .match(TOKEN);
   return (tokens ?? []).map(removePluralEnding);
 }
 
 export function splitSentences(text: string): string[] {
-  return text.replace(abbreviationPattern, (match) => match.replace(/\./g, '')).split(/\.(?!\d)|[!?;\n]/);
+  return text.replace(ABBREVIATION_PATTERN, (match) => match.replace(/\./g, '')).split(/\.(?!\d)|[!?;\n]/);
 }

@@ -3,7 +3,7 @@ import { listSubstances, parseTerms, type Term } from '@/domain/safety/mixtures/
 import { parseAvoidList } from './parseAvoidList';
 
 /** Names that cover whole families. Any other name covers its synonyms, so "vinegar" allows lemon juice. */
-const familyNames: { names: string; families: Family[] }[] = [
+const FAMILY_NAMES: { names: string; families: Family[] }[] = [
   { names: 'acid', families: ['acid'] },
   {
     names: 'alcohol, rubbing alcohol, spirits',
@@ -36,14 +36,12 @@ function isSynonym(first: Term, second: Term): boolean {
 }
 
 function listCoveredFamilies(term: Term): Family[] {
-  return familyNames
-    .filter(({ names }) =>
-      names
-        .split(',')
-        .flatMap(parseTerms)
-        .some((name) => isSynonym(name, term)),
-    )
-    .flatMap(({ families }) => families);
+  return FAMILY_NAMES.filter(({ names }) =>
+    names
+      .split(',')
+      .flatMap(parseTerms)
+      .some((name) => isSynonym(name, term)),
+  ).flatMap(({ families }) => families);
 }
 
 /** Returns the names in `avoid` that `recipeTerms` contain as whole words, as a synonym or by family. */

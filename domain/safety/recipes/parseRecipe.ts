@@ -14,8 +14,8 @@ export interface ParsedRecipe {
   warnings: Sentence[];
 }
 
-const homemadeMarkers = new Set(splitWords('this homemade diy natural finished'));
-const definiteMarkers = new Set(splitWords('the your'));
+const HOMEMADE_MARKERS = new Set(splitWords('this homemade diy natural finished'));
+const DEFINITE_MARKERS = new Set(splitWords('the your'));
 
 /** Removes product types that mean the recipe's own result, as in "this drain cleaner keeps for a week". */
 function removeSelfReferences(sentence: Sentence, titleSubstances: Substance[]): Sentence {
@@ -23,8 +23,8 @@ function removeSelfReferences(sentence: Sentence, titleSubstances: Substance[]):
   const terms = sentence.terms.filter(({ substance }, index) => {
     if (!substance?.isProductType) return true;
     const previousText = sentence.terms[index - 1]?.text ?? '';
-    if (definiteMarkers.has(previousText)) return isCombining && !titleSubstances.includes(substance);
-    return !homemadeMarkers.has(previousText);
+    if (DEFINITE_MARKERS.has(previousText)) return isCombining && !titleSubstances.includes(substance);
+    return !HOMEMADE_MARKERS.has(previousText);
   });
   return { ...sentence, terms };
 }

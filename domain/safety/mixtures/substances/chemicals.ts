@@ -1,6 +1,6 @@
 import type { Substance } from './substance';
 
-export const chemicals: Substance[] = [
+export const CHEMICALS: Substance[] = [
   {
     names: `bleach, chlorine, chlorine bleach, chlorinated, hypochlorite, hypochlorous acid, naocl, naclo,
       dichloroisocyanurate, trichloroisocyanuric acid, troclosene, nadcc, bleaching powder,
@@ -71,8 +71,10 @@ export const chemicals: Substance[] = [
   },
   { names: 'washing soda, soda crystals, soda ash, sodium carbonate', families: ['carbonate'] },
   {
+    // Ammonia that is named as an odor is the soiling, not an ingredient.
     names: `urine, pee, cat spray, pet accident, dog accident, cat accident, puppy accident, pet stain,
-      litter box, litterbox, litter tray, cat litter`,
+      litter box, litterbox, litter tray, cat litter, ammonia smell, ammonia odor, ammonia odour,
+      smell of ammonia, smells like ammonia, ammonia in urine, ammonia in the urine, ammonia in cat urine`,
     families: ['urine'],
   },
 ];

@@ -1,7 +1,7 @@
 import type { Family, Substance } from './substance';
 
 /** Each item lists the names of one plant. */
-const aromaticPlants = [
+const AROMATIC_PLANTS = [
   'tea tree, melaleuca',
   'mint, peppermint, spearmint',
   'lemongrass, lemon grass',
@@ -13,12 +13,17 @@ const aromaticPlants = [
   'cinnamon',
   'citronella',
   'clove',
+  'cypress',
   'eucalyptus',
+  'fir',
   'frankincense',
   'geranium',
   'jasmine',
   'juniper',
   'lavender',
+  'manuka',
+  'marjoram',
+  'neroli',
   'oregano',
   'patchouli',
   'pennyroyal',
@@ -26,11 +31,13 @@ const aromaticPlants = [
   'rosemary',
   'sage',
   'sandalwood',
+  'spruce',
   'thyme',
+  'vetiver',
   'ylang ylang',
 ];
 
-const essentialOilFamilies: Family[] = ['essentialOil', 'oil', 'fragrance'];
+const ESSENTIAL_OIL_FAMILIES: Family[] = ['essentialOil', 'oil', 'fragrance'];
 
 function buildOilNames(plantNames: string): string {
   return plantNames
@@ -39,7 +46,7 @@ function buildOilNames(plantNames: string): string {
     .join(', ');
 }
 
-export const pantry: Substance[] = [
+export const PANTRY: Substance[] = [
   { names: 'water, h2o', families: ['water'], isLiquid: true },
   {
     names: `dish soap, dishsoap, dish liquid, dish detergent, dishwashing liquid, dishwashing soap,
@@ -73,14 +80,14 @@ export const pantry: Substance[] = [
     families: ['fragrance'],
   },
   { names: 'fabric softener, fabric conditioner, scent booster', families: ['fragrance'] },
-  { names: 'essential oil, aromatherapy oil, scented oil, eo, eos', families: essentialOilFamilies },
+  { names: 'essential oil, aromatherapy oil, scented oil, eo, eos', families: ESSENTIAL_OIL_FAMILIES },
   {
     names: `limonene, bergamot,
       ${buildOilNames('citrus, lemon, lime, orange, grapefruit, tangerine, bergamot')}`,
-    families: ['citrus', ...essentialOilFamilies],
+    families: ['citrus', ...ESSENTIAL_OIL_FAMILIES],
   },
-  ...aromaticPlants.map((plantNames) => ({
+  ...AROMATIC_PLANTS.map((plantNames) => ({
     names: `${plantNames}, ${buildOilNames(plantNames)}`,
-    families: essentialOilFamilies,
+    families: ESSENTIAL_OIL_FAMILIES,
   })),
 ];

@@ -4,7 +4,7 @@ interface Product extends Omit<Substance, 'isProductType'> {
   brandNames: string;
 }
 
-const productsByType: Product[] = [
+const PRODUCTS_BY_TYPE: Product[] = [
   {
     names: 'glass cleaner, window cleaner, glass spray, window spray',
     brandNames: 'windex, windolene, glass plus',
@@ -50,8 +50,8 @@ const productsByType: Product[] = [
   },
 ];
 
-export const products: Substance[] = [
-  ...productsByType.flatMap(({ brandNames, ...substance }) => [
+export const PRODUCTS: Substance[] = [
+  ...PRODUCTS_BY_TYPE.flatMap(({ brandNames, ...substance }) => [
     { ...substance, isProductType: true },
     // One substance per brand, because two brands of one type can react.
     ...brandNames.split(', ').map((names) => ({ ...substance, names })),
