@@ -55,6 +55,8 @@ export async function initializeDatabase(connection: SqlConnection): Promise<Dat
     await migrateDatabase(connection);
     // Enabled after migrating, because a migration that rebuilds a table must not cascade.
     await connection.execute('PRAGMA foreign_keys = ON');
+    // A negative value is in KiB. A restore of years of records writes indexes far larger than the 2 MB default.
+    await connection.execute('PRAGMA cache_size = -32000');
   } catch (error) {
     await connection.close();
     throw error;

@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { POINTS_BY_KIND, type PointsKind } from '@/domain/points/points';
 import { getStreaks, type Streaks } from '@/domain/points/streak';
 import type { IsoDate, LogicalTime } from '@/types/calendar';
+import type { DateRange } from '@/types/plan';
 import type { Database } from './database';
 import { listPauses } from './pauses';
 import { requireRow } from './rows';
@@ -35,18 +36,28 @@ export async function getTotalPoints(database: Database): Promise<number> {
   return requireRow(rows, 'the points total').total;
 }
 
-async function listActiveDates(database: Database): Promise<IsoDate[]> {
-  const rows = await database
-    .selectDistinct({ date: pointsEvents.logicalDate })
+/** Groups the dates in SQLite, so that the JavaScript thread gets one row per run instead of one per day. */
+function listActiveRanges(database: Database): Promise<DateRange[]> {
+  const date = pointsEvents.logicalDate;
+  // A date's day number minus its row number is constant within a run of consecutive dates.
+  const rangeKey = sql`julianday(${date}) - row_number() over (order by ${date})`.as('range_key');
+  const activeDates = database
+    .select({ date, rangeKey })
     .from(pointsEvents)
     .where(eq(pointsEvents.kind, 'task'))
-    .orderBy(pointsEvents.logicalDate);
-  return rows.map((row) => row.date);
+    .groupBy(date)
+    .as('active_dates');
+  const startDate = sql<IsoDate>`min(${activeDates.date})`;
+  return database
+    .select({ startDate, endDate: sql<IsoDate>`max(${activeDates.date})` })
+    .from(activeDates)
+    .groupBy(sql`${activeDates.rangeKey}`)
+    .orderBy(startDate);
 }
 
 export async function getScore(database: Database, today: IsoDate): Promise<Score> {
   return {
     totalPoints: await getTotalPoints(database),
-    ...getStreaks(await listActiveDates(database), today, await listPauses(database)),
+    ...getStreaks(await listActiveRanges(database), today, await listPauses(database)),
   };
 }

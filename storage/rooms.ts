@@ -1,4 +1,4 @@
-import { desc, eq, getTableColumns, max, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, sql, type SQL } from 'drizzle-orm';
 import { isSameName, normalizeLine } from '@/domain/text';
 import type { IsoDate, LogicalTime } from '@/types/calendar';
 import type { Room, RoomSummary } from '@/types/scan';
@@ -11,6 +11,16 @@ export function listRooms(database: Database): Promise<Room[]> {
   return database.select().from(rooms).orderBy(rooms.createdAt);
 }
 
+/** A subquery for the dates on which tasks of the outer query's room were done. */
+function selectDoneDates(database: Database, condition?: SQL) {
+  return database
+    .select({ date: pointsEvents.logicalDate })
+    .from(checklists)
+    .innerJoin(tasks, eq(tasks.checklistId, checklists.id))
+    .innerJoin(pointsEvents, eq(pointsEvents.refId, tasks.id))
+    .where(and(eq(checklists.roomId, rooms.id), condition));
+}
+
 /** Returns the rooms in the order they were last cleaned, with those never cleaned first. */
 export function listRoomSummaries(database: Database): Promise<RoomSummary[]> {
   const latestPhoto = database
@@ -19,18 +29,17 @@ export function listRoomSummaries(database: Database): Promise<RoomSummary[]> {
     .where(eq(roomScans.roomId, rooms.id))
     .orderBy(desc(roomScans.createdAt))
     .limit(1);
-  const latestTaskDate = database
-    .select({ date: max(pointsEvents.logicalDate) })
-    .from(checklists)
-    .innerJoin(tasks, eq(tasks.checklistId, checklists.id))
-    .innerJoin(pointsEvents, eq(pointsEvents.refId, tasks.id))
-    .where(eq(checklists.roomId, rooms.id));
+  // Any date on which a task was done is a lower bound, so checklists inactive since then need no join.
+  const lowerBound = selectDoneDates(database).orderBy(desc(checklists.createdAt)).limit(1);
+  const latestDate = selectDoneDates(database, gte(checklists.lastActiveDate, lowerBound))
+    .orderBy(desc(pointsEvents.logicalDate))
+    .limit(1);
 
   return database
     .select({
       ...getTableColumns(rooms),
       photoUri: sql<string | null>`${latestPhoto}`,
-      lastCleanedDate: sql<IsoDate | null>`${latestTaskDate}`.as('last_cleaned_date'),
+      lastCleanedDate: sql<IsoDate | null>`coalesce(${latestDate}, ${lowerBound})`.as('last_cleaned_date'),
     })
     .from(rooms)
     .orderBy((room) => [room.lastCleanedDate, room.createdAt]);
