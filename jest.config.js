@@ -16,12 +16,12 @@ const sharedConfig = {
   clearMocks: true,
 };
 
-function createPlatformProject(platform) {
+function createPlatformProject(platform, extraTestPatterns = []) {
   return {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/services/device/**/*.test.ts'],
+    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/services/device/**/*.test.ts', ...extraTestPatterns],
     setupFilesAfterEnv: ['<rootDir>/testing/mockNativeModules.ts', '<rootDir>/testing/restoreGlobals.ts'],
   };
 }
@@ -34,10 +34,11 @@ module.exports = {
       ...sharedConfig,
       displayName: 'logic',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/services/device/', '<rootDir>/server/'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/(services/device|store|server)/'],
       setupFilesAfterEnv: ['<rootDir>/testing/restoreGlobals.ts'],
     },
-    createPlatformProject('ios'),
+    // Store tests use fakes that import React Native.
+    createPlatformProject('ios', ['<rootDir>/store/**/*.test.ts']),
     createPlatformProject('android'),
   ],
 };

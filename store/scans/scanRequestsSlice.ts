@@ -1,4 +1,5 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { startRestore } from '@/store/backup/startRestore';
 import { clearSession } from '@/store/session/sessionSlice';
 import type { Result } from '@/types/result';
 
@@ -19,7 +20,7 @@ export const scanRequestsSlice = createSlice({
       state[payload.scanId] = { isRunning: false, result: payload.result };
     },
   },
-  extraReducers: (builder) => builder.addCase(clearSession, () => initialState),
+  extraReducers: (builder) => builder.addMatcher(isAnyOf(clearSession, startRestore), () => initialState),
 });
 
 export const { startScanRequest, finishScanRequest } = scanRequestsSlice.actions;
