@@ -11,6 +11,8 @@ import type { Generator } from './generator';
 import { createRandom, getCyclicItem } from './random';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+/** Older checklists sometimes move to the day before, which leaves days with no task. */
+const UNBROKEN_STREAK_CHECKLIST_COUNT = 7;
 const PAUSE_INTERVAL_DAYS = 180;
 
 /** Adds the ready-made routines first, and then routines that repeat every one to four weeks. */
@@ -39,7 +41,7 @@ function addPauses({ records, random, getTime }: Generator, dayCount: number): v
   }
 }
 
-/** Generates the records of someone who has cleaned every day of a period that ends at `now`. */
+/** Generates the records of someone who has cleaned on most days of a period that ends at `now`. */
 export function generateRecords(size: DataSize, now: Date, seed = 1): BackupRecords {
   const random = createRandom(seed);
   const getTime: Generator['getTime'] = (relativeAge) =>
@@ -70,7 +72,8 @@ export function generateRecords(size: DataSize, now: Date, seed = 1): BackupReco
   addProductChecks(generator, size.productCheckCount);
   addRecipes(generator, size.recipeCount);
   for (let index = size.checklistCount - 1; index >= 0; index -= 1) {
-    addChecklist(generator, index, getTime(index / size.checklistCount));
+    const dayOffset = index > UNBROKEN_STREAK_CHECKLIST_COUNT && random.getInteger(4) === 0 ? 1 : 0;
+    addChecklist(generator, index, getTime(index / size.checklistCount + dayOffset / size.dayCount));
   }
   return records;
 }
