@@ -1,9 +1,7 @@
 import { desc, eq, max, ne } from 'drizzle-orm';
-import type { ProductCheck, ProductLabel } from '@/types/safety';
+import type { ProductCheck, ProductLabel, SavedProduct } from '@/types/safety';
 import type { Database } from './database';
 import { productChecks } from './schema';
-
-export type SavedProduct = Pick<ProductCheck, 'id' | 'productName' | 'labelText'>;
 
 /** Does nothing when a check with the same id is already saved. */
 export async function saveProductCheck(database: Database, check: ProductCheck): Promise<void> {

@@ -5,22 +5,20 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { Text } from '@/components/ui/Text';
 import { getProductTitle, toProductLabel } from '@/domain/safety/productCheck';
-import { useListProductConflictsQuery } from '@/store/productChecks/productCheckEndpoints';
+import { useListOtherProductsQuery } from '@/store/productChecks/productCheckEndpoints';
 import type { ProductCheck } from '@/types/safety';
+import { useProductConflicts } from './useProductConflicts';
 
 /** A longer list would push the flagged ingredients out of view. */
 const COLLAPSED_ROW_COUNT = 3;
 
 /** Names the saved products that must never be mixed with `check`. */
 export function ProductConflicts({ check }: { check: ProductCheck }): ReactNode {
-  const {
-    currentData: conflicts = [],
-    isError,
-    refetch,
-  } = useListProductConflictsQuery(toProductLabel(check));
+  const { currentData: products, isError, refetch } = useListOtherProductsQuery(toProductLabel(check));
+  const conflicts = useProductConflicts(check, products);
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleConflicts = isExpanded ? conflicts : conflicts.slice(0, COLLAPSED_ROW_COUNT);
 
   if (isError) {
     return (
@@ -34,7 +32,15 @@ export function ProductConflicts({ check }: { check: ProductCheck }): ReactNode 
       </Banner>
     );
   }
-  if (conflicts.length === 0) return null;
+  if (!conflicts && products?.length) {
+    return (
+      <Text variant="caption" color="textMuted" isCentered>
+        Comparing with your saved products…
+      </Text>
+    );
+  }
+  if (!conflicts?.length) return null;
+  const visibleConflicts = isExpanded ? conflicts : conflicts.slice(0, COLLAPSED_ROW_COUNT);
 
   return (
     <>
