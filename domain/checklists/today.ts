@@ -15,12 +15,21 @@ function getLastActivityTime({ createdAt, tasks }: ChecklistWithTasks): Timestam
   return Math.max(createdAt, ...tasks.map((task) => task.doneAt ?? 0));
 }
 
-/** Returns the first open task of the checklist that the user most recently created or worked on. */
+/** Returns the open tasks in the order they are offered: unassigned ones, then those assigned to a member. */
+export function getFocusTasks(tasks: Task[]): Task[] {
+  const openTasks = getOpenTasks(tasks);
+  return [
+    ...openTasks.filter((task) => task.memberId === null),
+    ...openTasks.filter((task) => task.memberId !== null),
+  ];
+}
+
+/** Prefers an unassigned task, then the checklist that the user most recently created or worked on. */
 export function findUpNextTask(checklists: ChecklistWithTasks[]): Task | undefined {
-  return [...checklists]
+  const tasks = [...checklists]
     .sort((first, second) => getLastActivityTime(second) - getLastActivityTime(first))
-    .flatMap((checklist) => checklist.tasks)
-    .find((task) => !task.done);
+    .flatMap((checklist) => checklist.tasks);
+  return getFocusTasks(tasks)[0];
 }
 
 /** Returns a checklist's rows on Today: its first open tasks, and those just toggled, for undoing. */
