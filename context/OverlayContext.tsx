@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   createContext,
   use,
@@ -9,11 +10,12 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-type Overlays = ReadonlyMap<string, ReactNode>;
+type Overlays = ReadonlyMap<string, { content: ReactNode; isVisible: boolean }>;
 
 const SetOverlaysContext = createContext<Dispatch<SetStateAction<Overlays>> | null>(null);
+const VisibilityContext = createContext(true);
 
 /**
  * Renders each mounted `Overlay` above `children`, and hides what is covered from screen readers.
@@ -22,41 +24,54 @@ const SetOverlaysContext = createContext<Dispatch<SetStateAction<Overlays>> | nu
  */
 export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
   const [overlays, setOverlays] = useState<Overlays>(new Map());
+  const topOverlayId = [...overlays].filter(([, overlay]) => overlay.isVisible).at(-1)?.[0];
 
   return (
     <SetOverlaysContext value={setOverlays}>
-      <View style={styles.content} collapsable={false} aria-hidden={overlays.size > 0}>
+      <View style={styles.content} collapsable={false} aria-hidden={topOverlayId !== undefined}>
         {children}
       </View>
-      {[...overlays].map(([id, content], index) => (
+      {[...overlays].map(([id, { content, isVisible }]) => (
         <View
           key={id}
-          style={StyleSheet.absoluteFill}
+          style={isVisible ? StyleSheet.absoluteFill : styles.hidden}
           collapsable={false}
-          aria-hidden={index < overlays.size - 1}
+          aria-hidden={id !== topOverlayId}
         >
-          {content}
+          <VisibilityContext value={isVisible}>{content}</VisibilityContext>
         </View>
       ))}
     </SetOverlaysContext>
   );
 }
 
-/** Renders `children` in the provider, where they see the app's contexts but not the caller's own. */
+/** False inside an overlay that is hidden. */
+export function useIsOverlayVisible(): boolean {
+  return use(VisibilityContext);
+}
+
+/**
+ * Renders `children` in the provider, where they see the app's contexts but not the caller's own. While
+ * another screen covers the caller's, they are hidden and keep their state.
+ */
 export function Overlay({ children }: PropsWithChildren): null {
   const setOverlays = use(SetOverlaysContext);
   if (!setOverlays) throw new Error('Overlay requires an OverlayProvider');
   const id = useId();
+  const isParentVisible = useIsOverlayVisible();
+  const isVisible = useIsFocused() && isParentVisible;
 
   useLayoutEffect(() => {
-    setOverlays((overlays) => new Map(overlays).set(id, children));
-  }, [setOverlays, id, children]);
+    setOverlays((overlays) => new Map(overlays).set(id, { content: children, isVisible }));
+  }, [setOverlays, id, children, isVisible]);
 
   useLayoutEffect(() => {
+    // A covered field must not keep receiving input. This runs before any autoFocus in `children`.
+    Keyboard.dismiss();
     return () => setOverlays((overlays) => new Map([...overlays].filter(([overlayId]) => overlayId !== id)));
   }, [setOverlays, id]);
 
   return null;
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const styles = StyleSheet.create({ content: { flex: 1 }, hidden: { display: 'none' } });

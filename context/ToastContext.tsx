@@ -11,11 +11,19 @@ export interface Toast {
 
 type ShowToast = (toast: Toast | null) => void;
 
-const CurrentToastContext = createContext<Toast | null>(null);
+interface ToastState {
+  toast: Toast | null;
+  /** The height of the focused screen's action bar, which the toast must not cover. */
+  actionBarHeight: number;
+}
+
+const ToastStateContext = createContext<ToastState>({ toast: null, actionBarHeight: 0 });
+const SetActionBarHeightContext = createContext<(height: number) => void>(() => undefined);
 const ShowToastContext = createContext<ShowToast | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [actionBarHeight, setActionBarHeight] = useState(0);
 
   useEffect(() => {
     if (!toast) return;
@@ -29,7 +37,9 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <ShowToastContext value={setToast}>
-      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+      <SetActionBarHeightContext value={setActionBarHeight}>
+        <ToastStateContext value={{ toast, actionBarHeight }}>{children}</ToastStateContext>
+      </SetActionBarHeightContext>
     </ShowToastContext>
   );
 }
@@ -41,6 +51,10 @@ export function useShowToast(): ShowToast {
   return showToast;
 }
 
-export function useCurrentToast(): Toast | null {
-  return use(CurrentToastContext);
+export function useToastState(): ToastState {
+  return use(ToastStateContext);
+}
+
+export function useSetActionBarHeight(): (height: number) => void {
+  return use(SetActionBarHeightContext);
 }

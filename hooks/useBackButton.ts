@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Handles Android's back button while mounted. The handler that mounted last takes precedence. */
-export function useBackButton(onPress: () => void): void {
+/** Handles Android's back button while `isEnabled`. The handler that was enabled last takes precedence. */
+export function useBackButton(onPress: () => void, isEnabled: boolean): void {
   const handlePress = useEffectEvent(onPress);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (!isEnabled || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handlePress();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -43,6 +43,12 @@ export function WeekStrip({
   const week = getWeekRange(weekDate, firstWeekday);
   const { currentData: records } = useGetPlanRecordsQuery(week);
 
+  function stepWeek(weekOffset: number): void {
+    const weekStart = addDaysToDate(week.startDate, weekOffset * DAYS_PER_WEEK);
+    onChangeWeek(weekStart);
+    AccessibilityInfo.announceForAccessibility(describeWeek(getWeekRange(weekStart, firstWeekday), today));
+  }
+
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -50,16 +56,12 @@ export function WeekStrip({
           icon="chevron-left"
           label="Previous week"
           isDisabled={isPastDisabled && week.startDate <= today}
-          onPress={() => onChangeWeek(addDaysToDate(week.startDate, -DAYS_PER_WEEK))}
+          onPress={() => stepWeek(-1)}
         />
-        <Text variant="rowTitle" aria-live="polite" isCentered style={styles.title}>
+        <Text variant="rowTitle" isCentered style={styles.title}>
           {describeWeek(week, today)}
         </Text>
-        <IconButton
-          icon="chevron-right"
-          label="Next week"
-          onPress={() => onChangeWeek(addDaysToDate(week.startDate, DAYS_PER_WEEK))}
-        />
+        <IconButton icon="chevron-right" label="Next week" onPress={() => stepWeek(1)} />
       </View>
       <View role="radiogroup" aria-label={label} style={styles.row}>
         {getWeekDates(weekDate, firstWeekday).map((date) => (

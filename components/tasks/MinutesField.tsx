@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,6 +15,11 @@ interface MinutesFieldProps {
 }
 
 export function MinutesField({ value, onChange }: MinutesFieldProps): ReactNode {
+  function stepMinutes(delta: number): void {
+    onChange(value + delta);
+    AccessibilityInfo.announceForAccessibility(formatCount(value + delta, 'minute'));
+  }
+
   return (
     <View>
       <View style={styles.row}>
@@ -26,17 +31,15 @@ export function MinutesField({ value, onChange }: MinutesFieldProps): ReactNode 
           label="One minute less"
           color="primary"
           isDisabled={value <= TASK_MINUTES.min}
-          onPress={() => onChange(value - 1)}
+          onPress={() => stepMinutes(-1)}
         />
-        <Text variant="rowTitle" aria-live="polite">
-          {value} min
-        </Text>
+        <Text variant="rowTitle">{value} min</Text>
         <IconButton
           icon="plus-circle-outline"
           label="One minute more"
           color="primary"
           isDisabled={value >= TASK_MINUTES.max}
-          onPress={() => onChange(value + 1)}
+          onPress={() => stepMinutes(1)}
         />
       </View>
       <ChipGroup label="Minutes">

@@ -6,8 +6,8 @@ import { spacing } from '@/theme/layout';
 import { CardSegment } from './CardSegment';
 import { DragHandle } from './DragHandle';
 
-/** The distance in points before a drag starts, so that the list scrolls and the back swipe works. */
-const DRAG_ACTIVATION_DISTANCE = 8;
+/** In points. Above the platforms' scroll thresholds, so that the list's pan gesture does not block scrolling. */
+const DRAG_ACTIVATION_DISTANCE = 20;
 
 interface ReorderableListProps<Item> {
   items: Item[];

@@ -29,7 +29,8 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isSelected && styles.selected]}>
+            {/* Android loses the radius of a flattened view that later gains a background. */}
+            <View collapsable={false} style={[styles.thumb, isSelected && styles.selected]}>
               <Text
                 variant="label"
                 color={isSelected ? 'text' : 'textMuted'}

@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOverlayVisible } from '@/context/OverlayContext';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useMountAnimation } from '@/hooks/useMountAnimation';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { radius, spacing } from '@/theme/layout';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-const ENTER_DURATION_MS = 200;
+const ENTER_DURATION_MS = 240;
 
 export interface SheetPanelProps {
   title: string;
@@ -26,14 +28,16 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
-  useBackButton(onClose);
+  useBackButton(onClose, useIsOverlayVisible());
+
+  const { height } = useWindowDimensions();
+  const progress = useMountAnimation(ENTER_DURATION_MS);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - progress.get()) * height }] }));
 
   return (
     <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.dialog}>
-      <Animated.View
-        entering={FadeIn.duration(ENTER_DURATION_MS)}
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
-      >
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -47,10 +51,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + spacing.md }]}
       >
-        <Animated.View
-          entering={SlideInDown.duration(ENTER_DURATION_MS)}
-          style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}
-        >
+        <Animated.View style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }, panelStyle]}>
           <GestureDetector gesture={swipeDown}>
             <View collapsable={false} style={styles.header}>
               <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>

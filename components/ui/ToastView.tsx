@@ -1,48 +1,55 @@
 import type { ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCurrentToast, useShowToast } from '@/context/ToastContext';
+import { useShowToast, useToastState, type Toast } from '@/context/ToastContext';
+import { useMountAnimation } from '@/hooks/useMountAnimation';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { radius, size, spacing } from '@/theme/layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Clears the tab bar and the action bar. */
-const BOTTOM_OFFSET = 88;
+/** Clears the tab bar, or the button at the bottom of a sheet. */
+const MIN_BOTTOM_OFFSET = 64;
+
+function ToastCard({ message, action }: Toast): ReactNode {
+  const styles = useStyles();
+  const showToast = useShowToast();
+  const progress = useMountAnimation(160);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+
+  return (
+    <Animated.View role="status" style={[styles.toast, !action && styles.inert, animatedStyle]}>
+      <Text variant="label" color="onHeader" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            showToast(null);
+            action.onPress();
+          }}
+        >
+          <Text variant="label" color="onHeaderLink">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+}
 
 export function ToastView(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const toast = useCurrentToast();
-  const showToast = useShowToast();
+  const { toast, actionBarHeight } = useToastState();
   if (!toast) return null;
-  const { message, action } = toast;
+  const bottom = Math.max(actionBarHeight, insets.bottom + MIN_BOTTOM_OFFSET) + spacing.sm;
 
   return (
-    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <Animated.View
-        role="status"
-        entering={FadeInDown.duration(160)}
-        style={[styles.toast, !action && styles.inert]}
-      >
-        <Text variant="label" color="onHeader" style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <Touchable
-            style={styles.action}
-            onPress={() => {
-              showToast(null);
-              action.onPress();
-            }}
-          >
-            <Text variant="label" color="onHeaderLink">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
-      </Animated.View>
+    <KeyboardStickyView style={[styles.container, { bottom }]}>
+      <ToastCard {...toast} />
     </KeyboardStickyView>
   );
 }

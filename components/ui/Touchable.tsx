@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { size } from '@/theme/layout';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -11,6 +18,8 @@ export function Touchable({ role = 'button', style, disabled, ...props }: Toucha
   return (
     <Pressable
       role={role}
+      // iOS has no trait for a tab, so VoiceOver would announce no role.
+      aria-valuetext={role === 'tab' && Platform.OS === 'ios' ? 'tab' : undefined}
       disabled={disabled}
       style={({ pressed }) => [styles.base, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}

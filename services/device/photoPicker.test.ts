@@ -2,6 +2,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { photoPicker } from './photoPicker';
 
 jest.mock('expo-image-picker', () => ({
+  getCameraPermissionsAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
@@ -13,6 +14,12 @@ describe('photoPicker', () => {
     ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 
     expect((await photoPicker.pickPhoto('camera')).failure).toEqual({ kind: 'cameraDenied' });
+  });
+
+  it('does not treat the camera as denied while the system can still ask', async () => {
+    ImagePicker.getCameraPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+
+    expect(await photoPicker.isCameraDenied()).toBe(false);
   });
 
   it('opens the library without asking for a permission', async () => {

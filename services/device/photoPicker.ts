@@ -5,7 +5,7 @@ import type { Result } from '@/types/result';
 export type PhotoSource = 'camera' | 'library';
 
 export interface PhotoPicker {
-  /** Never prompts. */
+  /** True when the system will not prompt again, so that only Settings can grant the permission. */
   isCameraDenied(): Promise<boolean>;
   /** Returns the URI of a temporary file, which may be in any format and hold GPS metadata. */
   pickPhoto(source: PhotoSource): Promise<Result<string>>;
@@ -22,8 +22,8 @@ function toResult({ assets }: ImagePicker.ImagePickerResult): Result<string> {
 
 export const photoPicker: PhotoPicker = {
   async isCameraDenied() {
-    const { status } = await ImagePicker.getCameraPermissionsAsync();
-    return status === ImagePicker.PermissionStatus.DENIED;
+    const { granted, canAskAgain } = await ImagePicker.getCameraPermissionsAsync();
+    return !granted && !canAskAgain;
   },
 
   async pickPhoto(source) {

@@ -17,20 +17,28 @@ export function RecordSummaryCard({ summary }: { summary: RecordSummary }): Reac
   ];
 
   return (
-    <Card style={styles.grid}>
-      {figures.map(({ count, noun }) => (
-        <View key={noun} accessible role="group" aria-label={formatCount(count, noun)} style={styles.figure}>
-          <Text variant="subtitle">{formatNumber(count)}</Text>
-          <Text variant="caption" color="textMuted">
-            {count === 1 ? noun : `${noun}s`}
-          </Text>
-        </View>
-      ))}
+    <Card>
+      <View style={styles.grid}>
+        {figures.map(({ count, noun }) => (
+          <View
+            key={noun}
+            accessible
+            role="group"
+            aria-label={formatCount(count, noun)}
+            style={styles.figure}
+          >
+            <Text variant="subtitle">{formatNumber(count)}</Text>
+            <Text variant="caption" color="textMuted">
+              {count === 1 ? noun : `${noun}s`}
+            </Text>
+          </View>
+        ))}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, rowGap: spacing.lg },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
   figure: { flexGrow: 1, minWidth: '33%', alignItems: 'center', paddingHorizontal: spacing.xs },
 });

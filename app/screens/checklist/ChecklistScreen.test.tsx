@@ -97,6 +97,17 @@ describe('the task sheet', () => {
   });
 });
 
+describe('Save as routine', () => {
+  it('opens the routine editor with the name and tasks', async () => {
+    await openChecklist();
+
+    await pressButton('Save as routine');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hallway');
+    expect(screen.getAllByRole('button', { name: /^Edit Task/ })).toHaveLength(3);
+  });
+});
+
 describe('the checklist menu', () => {
   it('renames the checklist', async () => {
     await openChecklist();

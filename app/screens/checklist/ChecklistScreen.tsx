@@ -8,8 +8,10 @@ import { ChecklistMenu } from './ChecklistMenu';
 import { TaskList } from './TaskList';
 
 export function ChecklistScreen({ route }: StackScreenProps<'Checklist'>): ReactNode {
+  const { checklistId } = route.params;
   return (
-    <ChecklistLoader checklistId={route.params.checklistId}>
+    // The key closes any open sheet when navigation reuses this screen for another checklist.
+    <ChecklistLoader key={checklistId} checklistId={checklistId}>
       {(checklist) => (
         <ScreenFrame
           variant="hero"

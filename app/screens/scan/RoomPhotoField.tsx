@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'flex-end',
+    alignItems: 'flex-end',
     justifyContent: 'flex-end',
     gap: spacing.sm,
     padding: 10,

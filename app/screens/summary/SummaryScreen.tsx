@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { ChecklistLoader } from '@/components/checklists/ChecklistLoader';
 import { SaveAsRoutineButton } from '@/components/checklists/SaveAsRoutineButton';
 import { CelebrationIllustration } from '@/components/illustrations/CelebrationIllustration';
@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { sumMinutes } from '@/domain/checklists/progress';
 import { getCompletedChecklistPoints } from '@/domain/points/points';
 import { formatCount, formatNumber } from '@/domain/text';
+import { useMountAnimation } from '@/hooks/useMountAnimation';
 import { useToday } from '@/hooks/useToday';
 import { useGetScoreQuery } from '@/store/scoreEndpoints';
 import { spacing } from '@/theme/layout';
@@ -20,6 +21,8 @@ import { PhotoComparison } from './PhotoComparison';
 
 export function SummaryScreen({ navigation, route }: StackScreenProps<'Summary'>): ReactNode {
   const { data: score } = useGetScoreQuery(useToday());
+  const progress = useMountAnimation(400);
+  const zoomStyle = useAnimatedStyle(() => ({ transform: [{ scale: progress.get() }] }));
 
   return (
     <ChecklistLoader checklistId={route.params.checklistId} isOnNavy>
@@ -40,7 +43,7 @@ export function SummaryScreen({ navigation, route }: StackScreenProps<'Summary'>
           }
         >
           <View style={styles.content}>
-            <Animated.View entering={ZoomIn} style={styles.illustration}>
+            <Animated.View style={[styles.illustration, zoomStyle]}>
               <CelebrationIllustration />
             </Animated.View>
             <View style={styles.heading}>
