@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatDate } from '@/domain/calendar/isoDate';
 import { describeRemainingTime } from '@/domain/checklists/progress';
@@ -14,7 +14,10 @@ interface ChecklistRowProps {
 }
 
 /** Summarizes a checklist, and opens it. */
-export function ChecklistRow({ checklist, showsDate }: ChecklistRowProps): ReactNode {
+export const ChecklistRow = memo(function ChecklistRow({
+  checklist,
+  showsDate,
+}: ChecklistRowProps): ReactNode {
   const navigation = useNavigation();
   return (
     <ListRow
@@ -28,4 +31,4 @@ export function ChecklistRow({ checklist, showsDate }: ChecklistRowProps): React
       onPress={() => navigation.navigate('Checklist', { checklistId: checklist.id })}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { OccurrenceRow } from '@/components/plan/OccurrenceRow';
 import { StartRoutineButton } from '@/components/plan/StartRoutineButton';
 import { IconTile } from '@/components/ui/IconTile';
@@ -8,15 +9,19 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { describeDay, formatFullDate } from '@/domain/calendar/describeDate';
 import { sumOccurrenceMinutes } from '@/domain/routines/occurrences';
 import { useToday } from '@/hooks/useToday';
+import { spacing } from '@/theme/layout';
 import type { IsoDate } from '@/types/calendar';
 import type { Pause } from '@/types/pause';
 import type { Occurrence } from '@/types/plan';
 
-interface DaySectionProps {
+export interface PlanDay {
   date: IsoDate;
   occurrences: Occurrence[];
   /** The pause that covers `date`. */
   pause: Pause | undefined;
+}
+
+interface DaySectionProps extends PlanDay {
   onPressOccurrence: (occurrence: Occurrence) => void;
 }
 
@@ -29,7 +34,7 @@ export function DaySection({ date, occurrences, pause, onPressOccurrence }: DayS
   }
 
   return (
-    <>
+    <View style={styles.section}>
       <SectionHeading
         title={describeDay(date, today)}
         caption={isEmpty ? undefined : `${sumOccurrenceMinutes(occurrences)} min`}
@@ -55,6 +60,8 @@ export function DaySection({ date, occurrences, pause, onPressOccurrence }: DayS
           />
         ))}
       </ListCard>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ section: { gap: spacing.md, paddingTop: spacing.md } });

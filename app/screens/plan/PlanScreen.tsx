@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { RoutineList } from '@/app/screens/routines/RoutineList';
 import { Button } from '@/components/ui/Button';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useToday } from '@/hooks/useToday';
@@ -66,13 +65,12 @@ export function PlanScreen({
 
   return (
     <ScreenFrame header={header}>
-      <ScrollContent key={segment}>
-        {segment === 'week' ? (
-          <WeekPlan selectedDate={selectedDate} onSelectDate={selectDate} onAdd={() => setIsAdding(true)} />
-        ) : (
-          <RoutineList />
-        )}
-      </ScrollContent>
+      {segment === 'week' ? (
+        <WeekPlan selectedDate={selectedDate} onSelectDate={selectDate} onAdd={() => setIsAdding(true)} />
+      ) : (
+        <RoutineList />
+      )}
+
       {isAdding && (
         <AddToPlanSheet
           initialDate={selectedDate > today ? selectedDate : today}
