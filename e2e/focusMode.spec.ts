@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getHeading, getStat, getVisibleText, signUp } from './support/app';
-import { createChecklist, getTask } from './support/checklists';
+import { completeFocusTask, createChecklist, getTask } from './support/checklists';
 import { allowAi, choosePhoto, submitScan } from './support/scans';
 
 test.beforeEach(({ page }) => signUp(page));
@@ -28,9 +28,9 @@ test('finishing in focus mode shows the points and the streak', async ({ page })
   await createChecklist(page, 'Hallway', ['Dust', 'Sweep']);
   await getButton(page, 'One task at a time').click();
 
-  await getButton(page, 'Done').click();
+  await completeFocusTask(page);
   await getHeading(page, 'Sweep').waitFor();
-  await getButton(page, 'Done').click();
+  await completeFocusTask(page);
 
   await expect(getStat(page, '+20 points')).toBeVisible();
   await expect(getStat(page, '1 day streak')).toBeVisible();

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useListMembersQuery } from '@/store/memberEndpoints';
+import { useMemberName } from '@/hooks/useMemberName';
 import { spacing } from '@/theme/layout';
 import { MemberAvatar } from './MemberAvatar';
 
 export function AssigneeAvatar({ memberId }: { memberId: string | null }): ReactNode {
-  const { data: members } = useListMembersQuery(undefined, { skip: memberId === null });
-  const member = members?.find(({ id }) => id === memberId);
-  if (!member) return null;
+  const name = useMemberName(memberId);
+  if (!name) return null;
   return (
-    <View accessible role="img" aria-label={`Assigned to ${member.name}`} style={styles.avatar}>
-      <MemberAvatar name={member.name} />
+    <View accessible role="img" aria-label={`Assigned to ${name}`} style={styles.avatar}>
+      <MemberAvatar name={name} />
     </View>
   );
 }

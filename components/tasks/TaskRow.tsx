@@ -4,6 +4,7 @@ import { AssigneeAvatar } from '@/components/members/AssigneeAvatar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { joinCaption } from '@/domain/text';
+import { useMemberName } from '@/hooks/useMemberName';
 import { spacing } from '@/theme/layout';
 import type { Task } from '@/types/checklist';
 import { EarnedPointsBadge } from './EarnedPointsBadge';
@@ -18,7 +19,8 @@ interface TaskRowProps {
 
 export const TaskRow = memo(function TaskRow({ task, onToggle, onEdit }: TaskRowProps): ReactNode {
   const [wasToggled, setWasToggled] = useState(false);
-  const caption = joinCaption(`${task.estMinutes} min`, onEdit && !task.done && task.detail);
+  const assigneeName = useMemberName(task.memberId);
+  const caption = joinCaption(`${task.estMinutes} min`, assigneeName, onEdit && !task.done && task.detail);
 
   const description = (
     <View style={styles.text}>

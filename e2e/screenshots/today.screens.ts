@@ -7,7 +7,7 @@ import {
   selectTab,
   signUp,
 } from '@/e2e/support/app';
-import { createChecklist, getTask } from '@/e2e/support/checklists';
+import { completeFocusTask, createChecklist, getTask } from '@/e2e/support/checklists';
 import { setDevControl } from '@/e2e/support/devMenu';
 import { assignTaskToNewMember } from '@/e2e/support/members';
 import { allowAi, choosePhoto, submitScan } from '@/e2e/support/scans';
@@ -32,15 +32,15 @@ test('Today, a checklist, focus mode and the summary', async ({ page }) => {
   await captureScreen(page, 'today');
 
   await getButton(page, /^Start Put/).click();
-  await getButton(page, 'Done').click();
+  await completeFocusTask(page);
   await getHeading(page, 'Wipe the counter').waitFor();
   await page.clock.setSystemTime(Date.now() + 45_000);
   await captureScreen(page, 'focus');
   await page.clock.setSystemTime(Date.now() + 240_000);
   await captureScreen(page, 'focus-overtime');
-  await getButton(page, 'Done').click();
+  await completeFocusTask(page);
   await getHeading(page, 'Hang up the tea towel').waitFor();
-  await getButton(page, 'Done').click();
+  await completeFocusTask(page);
   await getButton(page, 'Add an after photo').waitFor();
   await captureScreen(page, 'summary-no-photo');
   await getButton(page, 'Add an after photo').click();

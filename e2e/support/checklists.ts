@@ -35,3 +35,8 @@ export async function dragRow(page: Page, title: string, targetTitle: string) {
   await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 20 });
   await page.mouse.up();
 }
+
+/** Holds the press for longer than the interval in which focus mode ignores a second tap. */
+export async function completeFocusTask(page: Page) {
+  await getButton(page, 'Done').click({ delay: 420 });
+}

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { insertChecklist } from '@/testing/checklists';
+import { findOrCreateMember } from '@/storage/members';
+import { buildTask, insertChecklist } from '@/testing/checklists';
 import { advanceTime, pressButton, renderApp } from '@/testing/renderApp';
 import { createTestAccount } from '@/testing/services';
 
@@ -39,6 +40,29 @@ describe('focus mode', () => {
     await advanceTime(5000);
 
     expect(screen.getByLabelText('2:00, Paused')).toBeOnTheScreen();
+  });
+
+  it('completes one task for a double tap on Done', async () => {
+    await startFocusMode();
+
+    await pressButton('Done');
+    await pressButton('Done');
+
+    expect(screen.getByRole('heading', { name: 'Task 2' })).toBeOnTheScreen();
+  });
+
+  it('moves on to someone else’s task when the user’s only one is postponed', async () => {
+    const { services, database } = await createTestAccount();
+    const memberId = await findOrCreateMember(database, 'Sam');
+    await insertChecklist(database, {
+      tasks: [buildTask({ title: 'Dust', memberId }), buildTask({ title: 'Mop' })],
+    });
+    await renderApp(services);
+    await pressButton('Start Mop');
+
+    await pressButton('Later');
+
+    expect(screen.getByRole('heading', { name: 'Dust' })).toBeOnTheScreen();
   });
 
   it('keeps the screen awake until the user leaves', async () => {

@@ -1,19 +1,27 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ChecklistLoader } from '@/components/checklists/ChecklistLoader';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useServices } from '@/context/ServicesContext';
-import { getOpenTasks } from '@/domain/checklists/progress';
+import { getFocusTasks } from '@/domain/checklists/today';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useToggleTask } from '@/hooks/useToggleTask';
 import { useGetChecklistQuery } from '@/store/checklists/checklistEndpoints';
 import { moveTask } from '@/store/checklists/optimisticUpdates';
+import type { Task } from '@/types/checklist';
 import type { StackScreenProps } from '@/types/navigation';
 import { FocusHeader } from './FocusHeader';
 import { FocusTask } from './FocusTask';
+
+/** The next task's Done button replaces the previous one, so a double tap would complete both. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export function FocusScreen({ navigation, route }: StackScreenProps<'Focus'>): ReactNode {
   const { checklistId } = route.params;
   const { wakeLock } = useServices();
   const dispatch = useAppDispatch();
+  const toggleTask = useToggleTask();
+  const lastDoneTimeRef = useRef(-Infinity);
+  const [postponedTaskIds, setPostponedTaskIds] = useState<string[]>([]);
   const completedAt = useGetChecklistQuery(checklistId).currentData?.completedAt;
 
   useEffect(() => wakeLock.acquireWakeLock(), [wakeLock]);
@@ -21,11 +29,29 @@ export function FocusScreen({ navigation, route }: StackScreenProps<'Focus'>): R
     if (completedAt) navigation.replace('Summary', { checklistId });
   }, [navigation, checklistId, completedAt]);
 
+  function completeTask(task: Task): void {
+    if (performance.now() - lastDoneTimeRef.current < DOUBLE_TAP_INTERVAL_MS) return;
+    lastDoneTimeRef.current = performance.now();
+    void toggleTask(task);
+  }
+
+  function postponeTask(task: Task, tasks: Task[]): void {
+    setPostponedTaskIds([...postponedTaskIds, task.id]);
+    void dispatch(moveTask(task, tasks.indexOf(task), tasks.length - 1));
+  }
+
+  /** A postponed task comes after all others, even after those assigned to someone else. */
+  function sortByPostponement(tasks: Task[]): Task[] {
+    return tasks.sort(
+      (first, second) => postponedTaskIds.lastIndexOf(first.id) - postponedTaskIds.lastIndexOf(second.id),
+    );
+  }
+
   return (
     <ChecklistLoader checklistId={checklistId} isOnNavy>
       {(checklist) => {
         const { tasks } = checklist;
-        const [task, nextTask] = getOpenTasks(tasks);
+        const [task, nextTask] = sortByPostponement(getFocusTasks(tasks));
         return (
           <ScreenFrame variant="navy" header={<FocusHeader checklist={checklist} />}>
             {task && (
@@ -33,7 +59,8 @@ export function FocusScreen({ navigation, route }: StackScreenProps<'Focus'>): R
                 key={task.id}
                 task={task}
                 nextTask={nextTask}
-                onPostpone={() => void dispatch(moveTask(task, tasks.indexOf(task), tasks.length - 1))}
+                onDone={() => completeTask(task)}
+                onPostpone={() => postponeTask(task, tasks)}
               />
             )}
           </ScreenFrame>

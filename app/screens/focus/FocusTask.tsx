@@ -8,7 +8,6 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { formatCountdown } from '@/domain/checklists/focusTimer';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useToggleTask } from '@/hooks/useToggleTask';
 import { spacing } from '@/theme/layout';
 import type { Task } from '@/types/checklist';
 import { useCountdown } from './useCountdown';
@@ -18,11 +17,11 @@ const MIN_TALL_WINDOW_HEIGHT = 700;
 interface FocusTaskProps {
   task: Task;
   nextTask: Task | undefined;
+  onDone: () => void;
   onPostpone: () => void;
 }
 
-export function FocusTask({ task, nextTask, onPostpone }: FocusTaskProps): ReactNode {
-  const toggleTask = useToggleTask();
+export function FocusTask({ task, nextTask, onDone, onPostpone }: FocusTaskProps): ReactNode {
   const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const { remainingSeconds, isPaused, togglePause } = useCountdown(task.estMinutes);
   useAnnouncement(task.title);
@@ -68,7 +67,7 @@ export function FocusTask({ task, nextTask, onPostpone }: FocusTaskProps): React
         <Text variant="caption" color="onHeaderMuted" numberOfLines={1} isCentered>
           {nextTask ? `Next: ${nextTask.title}` : 'This is the last one'}
         </Text>
-        <Button label="Done" icon="check-bold" variant="success" onPress={() => void toggleTask(task)} />
+        <Button label="Done" icon="check-bold" variant="success" onPress={onDone} />
         <ButtonRow>
           <Button
             label={isPaused ? 'Resume' : 'Pause'}
