@@ -46,6 +46,8 @@ test('recipe detail and Saved', async ({ page }) => {
   await getButton(page, 'Saved').waitFor();
   await captureScreen(page, 'recipe-detail-saved');
   await getButton(page, 'Back').click();
+  await getHeading(page, 'Your last recipe').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'recipes-last-recipe');
   await selectTab(page, 'Saved');
   await captureScreen(page, 'recipes-saved');
 });

@@ -18,11 +18,13 @@ export function RecipeActions({ recipe }: { recipe: Recipe }): ReactNode {
   const showToast = useShowToast();
   const { currentData: isRecipeSaved, isLoading } = useIsRecipeSavedQuery(recipe.id);
   const [saveRecipe, saveState] = useSaveRecipeMutation();
-  const [deleteRecipe] = useDeleteRecipeMutation();
+  // LastRecipe reads the result through the same fixedCacheKey.
+  const [deleteRecipe, deleteState] = useDeleteRecipeMutation({ fixedCacheKey: recipe.id });
   useAnnouncement(saveState.isSuccess ? 'Recipe saved' : undefined);
 
-  /** An unsaved recipe exists only on this screen, so Undo reopens the screen. */
+  /** An unsaved recipe has no record to restore, so Undo reopens the screen. */
   function undoDeletion(): void {
+    deleteState.reset();
     if (isRecipeSaved) void saveRecipe(recipe);
     else navigation.navigate('RecipeDetail', { recipe });
   }

@@ -17,12 +17,13 @@ import { createStylesHook } from '@/theme/createStylesHook';
 import { spacing } from '@/theme/layout';
 import { AvoidField } from './AvoidField';
 import { CategoryField } from './CategoryField';
+import { LastRecipe } from './LastRecipe';
 import { useRecipeGeneration } from './useRecipeGeneration';
 
 export function RecipeForm(): ReactNode {
   const styles = useStyles();
   const householdNames = getHouseholdAvoidList(useAppSelector((state) => state.settings.occupants));
-  const { requestRecipe, failure } = useRecipeGeneration();
+  const { requestRecipe, lastRecipe, failure } = useRecipeGeneration();
 
   function submitValues(values: RecipeFormValues): Promise<void> {
     Keyboard.dismiss();
@@ -38,6 +39,7 @@ export function RecipeForm(): ReactNode {
       {({ submitForm, isSubmitting }) => (
         <>
           <ScrollContent>
+            {lastRecipe && <LastRecipe recipe={lastRecipe} />}
             <CategoryField />
             <FormTextField
               name="surface"

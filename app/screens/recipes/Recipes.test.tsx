@@ -111,6 +111,39 @@ describe('the recipe form', () => {
   });
 });
 
+describe('the last generated recipe', () => {
+  const ROW_NAME = /^Streak-free mirror spray/;
+
+  beforeEach(async () => {
+    await renderRecipesTab();
+    await pressButton('Generate');
+  });
+
+  it('reopens unsaved from the form', async () => {
+    await pressButton('Back');
+
+    await pressButton(ROW_NAME);
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  });
+
+  it('leaves the form when it is deleted', async () => {
+    await pressButton('Delete');
+
+    expect(screen.getByRole('button', { name: 'Generate' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: ROW_NAME })).not.toBeOnTheScreen();
+  });
+
+  it('returns to the form when its deletion is undone', async () => {
+    await pressButton('Delete');
+
+    await pressButton('Undo');
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: ROW_NAME })).toBeOnTheScreen();
+  });
+});
+
 describe('a recipe', () => {
   it('is shared as text', async () => {
     const { services } = await renderSavedRecipe();

@@ -9,6 +9,7 @@ import type { Failure } from '@/types/result';
 
 interface RecipeGeneration {
   requestRecipe: (options: RecipeOptions) => Promise<void>;
+  lastRecipe: Recipe | null;
   /** The failure of the latest request. */
   failure: Failure | null;
 }
@@ -18,9 +19,11 @@ export function useRecipeGeneration(): RecipeGeneration {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showToast = useShowToast();
+  const [lastRecipe, setLastRecipe] = useState<Recipe | null>(null);
   const [failure, setFailure] = useState<Failure | null>(null);
 
   function presentRecipe(recipe: Recipe): void {
+    setLastRecipe(recipe);
     const openRecipe = (): void => navigation.navigate('RecipeDetail', { recipe });
     if (navigation.isFocused()) openRecipe();
     else showToast({ message: 'Your recipe is ready.', action: { label: 'Open', onPress: openRecipe } });
@@ -33,5 +36,5 @@ export function useRecipeGeneration(): RecipeGeneration {
     else if (result.failure.kind !== 'cancelled') setFailure(result.failure);
   }
 
-  return { requestRecipe, failure };
+  return { requestRecipe, lastRecipe, failure };
 }
