@@ -6,6 +6,7 @@ import {
   findNextRepeatDate,
   getStartDateOptions,
   isRepeatDate,
+  replaceRepeatDays,
 } from './repeatRule';
 
 describe('isRepeatDate', () => {
@@ -54,6 +55,24 @@ describe('createRepeatRule', () => {
     expect(createRepeatRule({ repeatDays: [1], intervalWeeks: 2 }, '2027-01-13').startDate).toBe(
       '2027-01-18',
     );
+  });
+});
+
+describe('replaceRepeatDays', () => {
+  it.each([
+    [1, '2027-01-22'],
+    [2, '2027-01-25'],
+    [4, '2027-02-08'],
+  ])('keeps the weeks of a rule with intervalWeeks %d, and starts on %s', (intervalWeeks, expectedDate) => {
+    const rule = { repeatDays: [1], intervalWeeks, startDate: '2027-01-11' };
+
+    expect(replaceRepeatDays(rule, [1, 5], '2027-01-19').startDate).toBe(expectedDate);
+  });
+
+  it('starts on an added day that comes before the previous startDate', () => {
+    const rule = { repeatDays: [1], intervalWeeks: 1, startDate: '2027-01-18' };
+
+    expect(replaceRepeatDays(rule, [1, 5], '2027-01-13').startDate).toBe('2027-01-15');
   });
 });
 

@@ -21,19 +21,33 @@ const namedDaySets: { name: string; weekdays: Weekday[] }[] = [
 type RepeatPattern = Omit<RepeatRule, 'startDate'>;
 
 /** Weeks are counted from Monday on every device, so that a change of region moves no date. */
-export function isRepeatDate({ repeatDays, intervalWeeks, startDate }: RepeatRule, date: IsoDate): boolean {
-  if (date < startDate || !repeatDays.includes(getWeekday(date))) return false;
+function matchesWeekAndDay({ repeatDays, intervalWeeks, startDate }: RepeatRule, date: IsoDate): boolean {
+  if (!repeatDays.includes(getWeekday(date))) return false;
   const dayIndex = getEpochDay(date) - getEpochDay(getWeekStart(startDate, MONDAY));
   return Math.floor(dayIndex / DAYS_PER_WEEK) % intervalWeeks === 0;
 }
 
+/** The result may be before `rule.startDate`. */
+function findMatchingDate(rule: RepeatRule, fromDate: IsoDate): IsoDate | undefined {
+  const dates = Array.from({ length: rule.intervalWeeks * DAYS_PER_WEEK }, (_, index) =>
+    addDaysToDate(fromDate, index),
+  );
+  return dates.find((date) => matchesWeekAndDay(rule, date));
+}
+
+export function isRepeatDate(rule: RepeatRule, date: IsoDate): boolean {
+  return date >= rule.startDate && matchesWeekAndDay(rule, date);
+}
+
 /** Returns the first repeat on or after `fromDate`, or undefined when `rule` has no repeat days. */
 export function findNextRepeatDate(rule: RepeatRule, fromDate: IsoDate): IsoDate | undefined {
-  const firstDate = fromDate > rule.startDate ? fromDate : rule.startDate;
-  const dates = Array.from({ length: rule.intervalWeeks * DAYS_PER_WEEK }, (_, index) =>
-    addDaysToDate(firstDate, index),
-  );
-  return dates.find((date) => isRepeatDate(rule, date));
+  return findMatchingDate(rule, fromDate > rule.startDate ? fromDate : rule.startDate);
+}
+
+/** Returns a rule for `repeatDays` in the same weeks as `rule`, with no repeat before `fromDate`. */
+export function replaceRepeatDays(rule: RepeatRule, repeatDays: Weekday[], fromDate: IsoDate): RepeatRule {
+  const startDate = findMatchingDate({ ...rule, repeatDays }, fromDate) ?? rule.startDate;
+  return { repeatDays, intervalWeeks: rule.intervalWeeks, startDate };
 }
 
 /** Returns the rule that starts on the first of `repeatDays` on or after `fromDate`. */

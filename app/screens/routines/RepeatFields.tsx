@@ -9,9 +9,10 @@ import {
   findNextRepeatDate,
   getStartDateOptions,
   INTERVAL_WEEKS_OPTIONS,
+  replaceRepeatDays,
 } from '@/domain/routines/repeatRule';
 import { useToday } from '@/hooks/useToday';
-import type { RepeatRule } from '@/types/routine';
+import type { Weekday } from '@/types/calendar';
 import type { RoutineFormValues } from './routineFormValues';
 import { WeekdayPicker } from './WeekdayPicker';
 
@@ -20,22 +21,27 @@ export function RepeatFields(): ReactNode {
   const { values, setValues, setFieldValue } = useFormikContext<RoutineFormValues>();
   const nextDate = findNextRepeatDate(values, today);
 
-  /** The changed rule starts from today, so that it adds no occurrence to past days. */
-  function updateRule(changes: Partial<RepeatRule>): void {
-    void setValues({ ...values, ...createRepeatRule({ ...values, ...changes }, today) });
+  // A changed rule starts from today, so that it adds no occurrence to past days.
+  function setRepeatDays(repeatDays: Weekday[]): void {
+    void setValues({ ...values, ...replaceRepeatDays(values, repeatDays, today) });
+  }
+
+  function setIntervalWeeks(intervalWeeks: number): void {
+    if (intervalWeeks === values.intervalWeeks) return;
+    void setValues({ ...values, ...createRepeatRule({ ...values, intervalWeeks }, today) });
   }
 
   return (
     <>
       <SectionHeading title="Repeat" />
-      <WeekdayPicker value={values.repeatDays} onChange={(repeatDays) => updateRule({ repeatDays })} />
+      <WeekdayPicker value={values.repeatDays} onChange={setRepeatDays} />
       {nextDate ? (
         <ChoiceField
           label="Every"
           options={INTERVAL_WEEKS_OPTIONS}
           value={values.intervalWeeks}
           getOptionLabel={(weekCount) => (weekCount === 1 ? 'Week' : `${weekCount} weeks`)}
-          onChange={(intervalWeeks) => updateRule({ intervalWeeks })}
+          onChange={setIntervalWeeks}
         />
       ) : (
         <Text variant="caption" color="textMuted">

@@ -64,6 +64,15 @@ describe('the repeat rule', () => {
     expect(await saveRoutine()).toMatchObject({ intervalWeeks: 3, startDate: '2027-01-25' });
   });
 
+  it('keeps its weeks when its only weekday is replaced', async () => {
+    const { saveRoutine } = await openEditor({ repeatDays: [1], intervalWeeks: 4, startDate: '2027-01-04' });
+
+    await pressControl('checkbox', 'Monday');
+    await pressControl('checkbox', 'Friday');
+
+    expect(await saveRoutine()).toMatchObject({ repeatDays: [5], startDate: '2027-02-05' });
+  });
+
   it('keeps its start date when only the name changes', async () => {
     const { saveRoutine } = await openEditor({ intervalWeeks: 2, startDate: '2027-01-04' });
 
