@@ -23,7 +23,7 @@ export function useScanResultToast(): void {
           onPress: () => navigation.navigate('Checklist', { checklistId: result.value }),
         },
       });
-    } else {
+    } else if (result.failure.kind !== 'cancelled') {
       showToast({
         message: describeFailure(result.failure).title,
         action: { label: 'View scan', onPress: () => navigation.navigate('ScanProgress', { scanId }) },

@@ -43,8 +43,13 @@ function recordFailure(scanId: string, failure: Failure): AppThunk {
 }
 
 function createChecklistFromScan(scanId: string): AppThunk<Result<string>> {
-  return async (dispatch) => {
+  return async (dispatch, _getState, { getAccountStorage }) => {
+    const { databaseQueue, signal } = getAccountStorage();
     const result = await dispatch(requestTasks(scanId));
+    // The user can delete the scan or its room while the request is in flight.
+    if (signal.aborted || !(await databaseQueue.runQuery((database) => getScan(database, scanId)))) {
+      return createFailure({ kind: 'cancelled' });
+    }
     if (!result.ok) {
       await dispatch(recordFailure(scanId, result.failure));
       return result;
