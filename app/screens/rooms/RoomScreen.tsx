@@ -36,9 +36,7 @@ export function RoomScreen({ route }: StackScreenProps<'Room'>): ReactNode {
   return (
     <ScreenFrame
       header={<StackHeader title={room.name} actions={<RoomMenu room={room} />} />}
-      footer={
-        <RoomActionBar room={room} lastTasks={checklists?.find(({ tasks }) => tasks.length > 0)?.tasks} />
-      }
+      footer={<RoomActionBar room={room} lastChecklist={checklists?.find(({ tasks }) => tasks.length > 0)} />}
     >
       <CardList
         header={
