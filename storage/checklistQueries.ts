@@ -1,31 +1,8 @@
-import {
-  and,
-  count,
-  desc,
-  eq,
-  exists,
-  getTableColumns,
-  gt,
-  gte,
-  inArray,
-  isNull,
-  lte,
-  or,
-  type SQL,
-} from 'drizzle-orm';
-import { getEarlierCutoffDate } from '@/domain/checklists/today';
-import type { IsoDate } from '@/types/calendar';
+import { desc, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import type { ChecklistWithTasks } from '@/types/checklist';
 import type { Database } from './database';
 import { PAGE_SIZE } from './paging';
-import { requireRow } from './rows';
-import { checklists, pointsEvents, roomScans, tasks } from './schema';
-
-export interface TodayChecklists {
-  /** Recently active open checklists and those completed today, newest first. */
-  checklists: ChecklistWithTasks[];
-  earlierCount: number;
-}
+import { checklists, roomScans, tasks } from './schema';
 
 /** Returns the checklists that match `condition`, newest first; one page of them with a `pageIndex`. */
 export async function listChecklists(
@@ -60,39 +37,6 @@ export async function getChecklist(
 ): Promise<ChecklistWithTasks | null> {
   const [checklist] = await listChecklists(database, eq(checklists.id, checklistId));
   return checklist ?? null;
-}
-
-function buildEarlierCondition(today: IsoDate): SQL | undefined {
-  return and(isNull(checklists.completedAt), lte(checklists.lastActiveDate, getEarlierCutoffDate(today)));
-}
-
-export async function getTodayChecklists(database: Database, today: IsoDate): Promise<TodayChecklists> {
-  const isRecent = gt(checklists.lastActiveDate, getEarlierCutoffDate(today));
-  const isCompletedToday = exists(
-    database
-      .select({ id: pointsEvents.id })
-      .from(pointsEvents)
-      .where(and(eq(pointsEvents.refId, checklists.id), gte(pointsEvents.logicalDate, today))),
-  );
-  const countRows = await database
-    .select({ count: count() })
-    .from(checklists)
-    .where(buildEarlierCondition(today));
-  return {
-    checklists: await listChecklists(
-      database,
-      and(isRecent, or(isNull(checklists.completedAt), isCompletedToday)),
-    ),
-    earlierCount: requireRow(countRows, 'the count of earlier checklists').count,
-  };
-}
-
-export function listEarlierChecklists(
-  database: Database,
-  today: IsoDate,
-  pageIndex: number,
-): Promise<ChecklistWithTasks[]> {
-  return listChecklists(database, buildEarlierCondition(today), pageIndex);
 }
 
 export function listRoomChecklists(

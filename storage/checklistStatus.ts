@@ -19,12 +19,14 @@ export async function countTasks(
 
 /**
  * Derives completion and bonuses from the tasks. Call it after every change to them. A checklist with no
- * tasks keeps its state, so that deleting finished work removes no bonus.
+ * tasks keeps its state, so that deleting finished work removes no bonus. A completion and its bonuses are
+ * dated `completionTime`.
  */
 export async function updateChecklistStatus(
   database: Database,
   checklistId: string,
   now: LogicalTime,
+  completionTime = now,
 ): Promise<void> {
   const isChecklist = eq(checklists.id, checklistId);
   const checklist = requireRow(
@@ -38,9 +40,9 @@ export async function updateChecklistStatus(
     completedAt = null;
     await revokePoints(database, checklistId);
   } else if (taskCount > 0 && completedAt === null) {
-    completedAt = now.timestamp;
+    completedAt = completionTime.timestamp;
     for (const kind of getBonusKinds(checklist.source)) {
-      await awardPoints(database, { kind, refId: checklistId }, now);
+      await awardPoints(database, { kind, refId: checklistId }, completionTime);
     }
   }
   await database.update(checklists).set({ completedAt, lastActiveDate: now.date }).where(isChecklist);

@@ -1,11 +1,11 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { QUICK_RESET_TITLE, quickResetTasks } from '@/domain/checklists/quickReset';
 import { getTaskContent } from '@/domain/checklists/taskContent';
 import type { LogicalTime } from '@/types/calendar';
 import type { Checklist, TaskContent } from '@/types/checklist';
 import type { Database } from './database';
 import { createId } from './rows';
-import { checklists, tasks } from './schema';
+import { checklists, planEntries, routineRuns, routineSkips, tasks } from './schema';
 
 export interface NewChecklist {
   source: Checklist['source'];
@@ -66,7 +66,22 @@ export async function renameChecklist(
     .where(eq(checklists.id, checklistId));
 }
 
+/** If the checklist is a finished run, takes its routine off that date, so that it is not due again. */
+async function skipFinishedRun(database: Database, checklistId: string): Promise<void> {
+  const [run] = await database
+    .select({ routineId: routineRuns.routineId, date: routineRuns.date })
+    .from(routineRuns)
+    .innerJoin(checklists, eq(checklists.id, routineRuns.checklistId))
+    .where(and(eq(checklists.id, checklistId), isNotNull(checklists.completedAt)));
+  if (!run) return;
+  await database
+    .delete(planEntries)
+    .where(and(eq(planEntries.date, run.date), eq(planEntries.routineId, run.routineId)));
+  await database.insert(routineSkips).values(run).onConflictDoNothing();
+}
+
 /** Deletes the checklist and its tasks. Their points stay. */
 export async function deleteChecklist(database: Database, checklistId: string): Promise<void> {
+  await skipFinishedRun(database, checklistId);
   await database.delete(checklists).where(eq(checklists.id, checklistId));
 }

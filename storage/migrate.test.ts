@@ -4,6 +4,7 @@ import { getChecklist } from './checklistQueries';
 import { migrateDatabase, migrations } from './migrate';
 import journal from './migrations/meta/_journal.json';
 import { getScore } from './points';
+import { listRoomSummaries } from './rooms';
 
 const LIST_TABLES = 'SELECT name FROM sqlite_master ORDER BY name';
 
@@ -71,6 +72,12 @@ describe('a database of the first version', () => {
     const database = await openFirstVersionDatabase();
 
     expect(await getScore(database, '2027-01-11')).toMatchObject({ totalPoints: 5, currentStreak: 1 });
+  });
+
+  it('keeps the date on which a room was last cleaned', async () => {
+    const database = await openFirstVersionDatabase();
+
+    expect(await listRoomSummaries(database)).toMatchObject([{ lastCleanedDate: '2027-01-11' }]);
   });
 
   it('stores routines', async () => {

@@ -4,6 +4,7 @@ import productChecksMigration from './migrations/0001_product_checks_and_recipes
 import afterPhotosMigration from './migrations/0002_after_photos.sql';
 import routinesMigration from './migrations/0003_routines_and_plan.sql';
 import pausesMigration from './migrations/0004_pauses.sql';
+import roomPointsMigration from './migrations/0005_room_points_and_repeat_notes.sql';
 import { runInTransaction } from './transaction';
 
 /** In order. Append each file that `npm run generate:migration` writes; never edit a released one. */
@@ -13,6 +14,7 @@ export const migrations = [
   afterPhotosMigration,
   routinesMigration,
   pausesMigration,
+  roomPointsMigration,
 ];
 
 /** Applies each missing migration in its own transaction. `PRAGMA user_version` counts the applied ones. */

@@ -2,10 +2,10 @@ import { WEEKDAYS } from '@/domain/calendar/week';
 import { insertChecklist } from '@/testing/checklists';
 import { createTestDatabase } from '@/testing/database';
 import { insertRoutine, listOccurrences } from '@/testing/routines';
-import { parseLogicalTime } from '@/testing/time';
+import { now, parseLogicalTime } from '@/testing/time';
 import type { Database } from './database';
 import { endPause, listPauses, startPause } from './pauses';
-import { addPlanEntry } from './plan';
+import { addPlanEntry, updateOccurrence } from './plan';
 import { getScore } from './points';
 
 describe('a pause from 12 to 15 January', () => {
@@ -31,7 +31,7 @@ describe('a pause from 12 to 15 January', () => {
   });
 
   it('keeps a stored entry on a paused day', async () => {
-    const refId = await insertRoutine(database);
+    const refId = await insertRoutine(database, { repeatDays: WEEKDAYS });
 
     await addPlanEntry(database, { kind: 'routine', refId, date: '2027-01-13', note: '' });
 
@@ -68,4 +68,15 @@ describe('a pause from 12 to 15 January', () => {
       newPause,
     ]);
   });
+});
+
+it('hides a repeat that has a note on a paused day', async () => {
+  const database = await createTestDatabase();
+  await insertRoutine(database, { repeatDays: WEEKDAYS });
+  const [occurrence] = await listOccurrences(database, '2027-01-13');
+  await updateOccurrence(database, { occurrence, date: occurrence.date, note: 'Buy bleach' });
+
+  await startPause(database, { startDate: '2027-01-11', endDate: '2027-01-15' }, now);
+
+  expect(await listOccurrences(database, '2027-01-13')).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { insertChecklist } from '@/testing/checklists';
 import { createTestDatabase } from '@/testing/database';
 import { insertRoutine, insertRun, listOccurrences } from '@/testing/routines';
+import { now } from '@/testing/time';
 import { deleteChecklist } from './checklists';
 import type { Database } from './database';
 import { addPlanEntry, deleteOccurrence, restoreOccurrence, updateOccurrence } from './plan';
@@ -103,7 +104,7 @@ describe('restoreOccurrence', () => {
     const occurrence = await insertMondayOccurrence();
     await deleteOccurrence(database, occurrence);
 
-    await restoreOccurrence(database, occurrence);
+    await restoreOccurrence(database, occurrence, now);
 
     expect(await listOccurrences(database, MONDAY)).toMatchObject([{ isRepeat: true, hasEntry: false }]);
   });
@@ -114,7 +115,7 @@ describe('restoreOccurrence', () => {
     const [occurrence] = await listOccurrences(database, TUESDAY);
     await deleteOccurrence(database, occurrence);
 
-    await restoreOccurrence(database, occurrence);
+    await restoreOccurrence(database, occurrence, now);
 
     expect(await listOccurrences(database, TUESDAY)).toMatchObject([{ note: 'Early' }]);
   });

@@ -1,6 +1,6 @@
 import { between, inArray, isNull, sql } from 'drizzle-orm';
 import type { ChecklistWithTasks } from '@/types/checklist';
-import type { DateRange, PlanEntry, PlanRecords } from '@/types/plan';
+import type { DateRange, PlanEntry, PlanRecords, StoredPlanEntry } from '@/types/plan';
 import type { Routine } from '@/types/routine';
 import { listChecklists } from './checklistQueries';
 import type { Database } from './database';
@@ -8,13 +8,14 @@ import { listPauses } from './pauses';
 import { listRoutines } from './routines';
 import { checklists, planEntries, routineRuns, routineSkips } from './schema';
 
-function listPlanEntries(database: Database, { startDate, endDate }: DateRange): Promise<PlanEntry[]> {
+function listPlanEntries(database: Database, { startDate, endDate }: DateRange): Promise<StoredPlanEntry[]> {
   return database
     .select({
       kind: sql<PlanEntry['kind']>`iif(${planEntries.routineId} is null, 'checklist', 'routine')`,
       refId: sql<string>`coalesce(${planEntries.routineId}, ${planEntries.checklistId})`,
       date: planEntries.date,
       note: planEntries.note,
+      isNoteOnly: planEntries.isNoteOnly,
     })
     .from(planEntries)
     .where(between(planEntries.date, startDate, endDate));

@@ -15,7 +15,7 @@ export interface Score extends Streaks {
 /** Does nothing when `refId` already has an event of this kind. */
 export async function awardPoints(
   database: Database,
-  event: { kind: PointsKind; refId: string; minutes?: number },
+  event: { kind: PointsKind; refId: string; roomId?: string | null; minutes?: number },
   now: LogicalTime,
 ): Promise<void> {
   await database

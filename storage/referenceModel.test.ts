@@ -48,7 +48,7 @@ function applyCommand({ model, deletedTasks }, { kind, firstNumber, secondNumber
 
 /** Starting a routine again must reopen the same run. */
 async function startRun(database, routineId) {
-  return getChecklist(database, await startRoutine(database, routineId, now));
+  return getChecklist(database, await startRoutine(database, { routineId }, now));
 }
 
 async function readState(database, runs) {

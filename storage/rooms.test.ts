@@ -2,6 +2,7 @@ import { createTestDatabase } from '@/testing/database';
 import { insertScannedRoom } from '@/testing/rooms';
 import { now, parseLogicalTime } from '@/testing/time';
 import { getChecklist } from './checklistQueries';
+import { deleteChecklist } from './checklists';
 import type { Database } from './database';
 import { getTotalPoints } from './points';
 import { deleteRoom, findOrCreateRoom, listRoomSummaries } from './rooms';
@@ -34,6 +35,14 @@ describe('listRoomSummaries', () => {
       { name: 'Bathroom', lastCleanedDate: lastWeek.date },
       { name: 'Kitchen', lastCleanedDate: now.date },
     ]);
+  });
+
+  it('keeps lastCleanedDate after the checklist is deleted', async () => {
+    const { id } = await insertScannedRoom(database);
+
+    await deleteChecklist(database, id);
+
+    expect(await listRoomSummaries(database)).toMatchObject([{ lastCleanedDate: now.date }]);
   });
 
   it('returns the photo of the latest scan', async () => {

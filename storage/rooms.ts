@@ -1,24 +1,14 @@
-import { and, desc, eq, getTableColumns, gte, sql, type SQL } from 'drizzle-orm';
+import { desc, eq, getTableColumns, max, sql } from 'drizzle-orm';
 import { isSameName, normalizeLine } from '@/domain/text';
 import type { IsoDate, LogicalTime } from '@/types/calendar';
 import type { Room, RoomSummary } from '@/types/scan';
 import type { Database } from './database';
 import { createId } from './rows';
 import { deleteScans } from './scanPhotos';
-import { checklists, pointsEvents, rooms, roomScans, tasks } from './schema';
+import { pointsEvents, rooms, roomScans } from './schema';
 
 export function listRooms(database: Database): Promise<Room[]> {
   return database.select().from(rooms).orderBy(rooms.createdAt);
-}
-
-/** A subquery for the dates on which tasks of the outer query's room were done. */
-function selectDoneDates(database: Database, condition?: SQL) {
-  return database
-    .select({ date: pointsEvents.logicalDate })
-    .from(checklists)
-    .innerJoin(tasks, eq(tasks.checklistId, checklists.id))
-    .innerJoin(pointsEvents, eq(pointsEvents.refId, tasks.id))
-    .where(and(eq(checklists.roomId, rooms.id), condition));
 }
 
 /** Returns the rooms in the order they were last cleaned, with those never cleaned first. */
@@ -29,17 +19,16 @@ export function listRoomSummaries(database: Database): Promise<RoomSummary[]> {
     .where(eq(roomScans.roomId, rooms.id))
     .orderBy(desc(roomScans.createdAt))
     .limit(1);
-  // Any date on which a task was done is a lower bound, so checklists inactive since then need no join.
-  const lowerBound = selectDoneDates(database).orderBy(desc(checklists.createdAt)).limit(1);
-  const latestDate = selectDoneDates(database, gte(checklists.lastActiveDate, lowerBound))
-    .orderBy(desc(pointsEvents.logicalDate))
-    .limit(1);
+  const lastCleanedDate = database
+    .select({ date: max(pointsEvents.logicalDate) })
+    .from(pointsEvents)
+    .where(eq(pointsEvents.roomId, rooms.id));
 
   return database
     .select({
       ...getTableColumns(rooms),
       photoUri: sql<string | null>`${latestPhoto}`,
-      lastCleanedDate: sql<IsoDate | null>`coalesce(${latestDate}, ${lowerBound})`.as('last_cleaned_date'),
+      lastCleanedDate: sql<IsoDate | null>`${lastCleanedDate}`.as('last_cleaned_date'),
     })
     .from(rooms)
     .orderBy((room) => [room.lastCleanedDate, room.createdAt]);

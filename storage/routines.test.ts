@@ -21,23 +21,25 @@ describe('startRoutine', () => {
     const task = { title: 'Mop', detail: 'Warm water', estMinutes: 7, memberId: 'sam' };
     const routineId = await insertRoutine(database, { tasks: [task] });
 
-    const checklistId = await startRoutine(database, routineId, now);
+    const checklistId = await startRoutine(database, { routineId }, now);
 
     expect(await getChecklist(database, checklistId)).toMatchObject({ source: 'routine', tasks: [task] });
   });
 
   it('reopens the run of the same logical date', async () => {
     const routineId = await insertRoutine(database);
-    const checklistId = await startRoutine(database, routineId, parseLogicalTime('2027-01-11T12:00'));
+    const checklistId = await startRoutine(database, { routineId }, parseLogicalTime('2027-01-11T12:00'));
 
-    expect(await startRoutine(database, routineId, parseLogicalTime('2027-01-12T01:30'))).toBe(checklistId);
+    expect(await startRoutine(database, { routineId }, parseLogicalTime('2027-01-12T01:30'))).toBe(
+      checklistId,
+    );
   });
 
   it('creates another run on the next logical date', async () => {
     const routineId = await insertRoutine(database);
-    await startRoutine(database, routineId, parseLogicalTime('2027-01-11T12:00'));
+    await startRoutine(database, { routineId }, parseLogicalTime('2027-01-11T12:00'));
 
-    await startRoutine(database, routineId, parseLogicalTime('2027-01-12T04:00'));
+    await startRoutine(database, { routineId }, parseLogicalTime('2027-01-12T04:00'));
 
     expect(await database.select().from(routineRuns)).toMatchObject([
       { date: '2027-01-11' },
@@ -46,7 +48,7 @@ describe('startRoutine', () => {
   });
 
   it('returns null for an unknown routineId', async () => {
-    expect(await startRoutine(database, 'unknown', now)).toBeNull();
+    expect(await startRoutine(database, { routineId: 'unknown' }, now)).toBeNull();
   });
 });
 

@@ -1,10 +1,10 @@
 import { and, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import { getTaskContent } from '@/domain/checklists/taskContent';
-import type { LogicalTime } from '@/types/calendar';
+import type { IsoDate, LogicalTime } from '@/types/calendar';
 import type { TaskContent } from '@/types/checklist';
 import type { Routine, RoutineContent } from '@/types/routine';
-import { createChecklist } from './checklists';
 import type { Database } from './database';
+import { findOrCreateRun } from './routineRuns';
 import { createId } from './rows';
 import { planEntries, routineRuns, routines, routineTasks } from './schema';
 
@@ -77,6 +77,7 @@ async function convertPastRunsToEntries(
           routineId: sql`null`.as('routine_id'),
           checklistId: routineRuns.checklistId,
           note: sql`coalesce(${planEntries.note}, '')`.as('note'),
+          isNoteOnly: sql`false`.as('is_note_only'),
         })
         .from(routineRuns)
         .leftJoin(
@@ -94,25 +95,21 @@ export async function deleteRoutine(database: Database, routineId: string, now: 
   await database.delete(routines).where(eq(routines.id, routineId));
 }
 
+export interface RoutineStart {
+  routineId: string;
+  /** The run's date if it is after today, as it is for a reminder that fires before dayStartHour. */
+  earliestDate?: IsoDate;
+}
+
 /** Returns the checklist id of today's run, which it creates if needed, or null for a deleted routine. */
 export async function startRoutine(
   database: Database,
-  routineId: string,
+  { routineId, earliestDate }: RoutineStart,
   now: LogicalTime,
 ): Promise<string | null> {
-  const [run] = await database
-    .select()
-    .from(routineRuns)
-    .where(and(eq(routineRuns.date, now.date), eq(routineRuns.routineId, routineId)));
-  if (run) return run.checklistId;
-
   const routine = await getRoutine(database, routineId);
   if (!routine) return null;
-  const checklistId = await createChecklist(
-    database,
-    { source: 'routine', title: routine.name, tasks: routine.tasks },
-    now,
-  );
-  await database.insert(routineRuns).values({ routineId, date: now.date, checklistId });
-  return checklistId;
+  const date = earliestDate && earliestDate > now.date ? earliestDate : now.date;
+  const content = { title: routine.name, tasks: routine.tasks };
+  return findOrCreateRun(database, { routineId, date, content }, now);
 }

@@ -4,9 +4,9 @@ import type { LogicalTime } from '@/types/calendar';
 import type { Task, TaskContent } from '@/types/checklist';
 import { countTasks, updateChecklistStatus } from './checklistStatus';
 import type { Database } from './database';
-import { awardPoints, revokePoints } from './points';
 import { requireRow } from './rows';
-import { members, tasks } from './schema';
+import { checklists, members, tasks } from './schema';
+import { findLatestCompletionTime, markTaskDone, markTaskOpen } from './taskCompletion';
 
 async function getTask(database: Database, taskId: string): Promise<Task> {
   return requireRow(await database.select().from(tasks).where(eq(tasks.id, taskId)), `task ${taskId}`);
@@ -28,20 +28,33 @@ async function decrementPositions(database: Database, checklistId: string, posit
     .where(and(eq(tasks.checklistId, checklistId), gt(tasks.position, position)));
 }
 
+/** Returns the task's completion time when it reopens a task done before today, for `restoreCompletion`. */
 export async function setTaskDone(
   database: Database,
   { taskId, isDone }: { taskId: string; isDone: boolean },
   now: LogicalTime,
-): Promise<void> {
+): Promise<LogicalTime | null> {
   const task = await getTask(database, taskId);
-  if (task.done === isDone) return;
-  await database
-    .update(tasks)
-    .set({ done: isDone, doneAt: isDone ? now.timestamp : null })
-    .where(eq(tasks.id, taskId));
-  if (isDone) await awardPoints(database, { kind: 'task', refId: taskId, minutes: task.estMinutes }, now);
-  else await revokePoints(database, taskId);
+  if (task.done === isDone) return null;
+  const previousTime = isDone ? null : await findLatestCompletionTime(database, eq(tasks.id, taskId));
+  if (isDone) await markTaskDone(database, task, now);
+  else await markTaskOpen(database, taskId);
   await updateChecklistStatus(database, task.checklistId, now);
+  return previousTime && previousTime.date < now.date ? previousTime : null;
+}
+
+/** Marks the task done at `completionTime`, even if it was ticked again. Does nothing for a deleted task. */
+export async function restoreCompletion(
+  database: Database,
+  { taskId, completionTime }: { taskId: string; completionTime: LogicalTime },
+  now: LogicalTime,
+): Promise<void> {
+  const [task] = await database.select().from(tasks).where(eq(tasks.id, taskId));
+  if (!task) return;
+  await markTaskOpen(database, taskId);
+  await markTaskDone(database, task, completionTime);
+  const latestTime = await findLatestCompletionTime(database, eq(tasks.checklistId, task.checklistId));
+  await updateChecklistStatus(database, task.checklistId, now, latestTime);
 }
 
 export async function addTask(
@@ -91,7 +104,10 @@ export async function deleteTask(
   return task;
 }
 
+/** Does nothing when the task's checklist was deleted. */
 export async function restoreTask(database: Database, task: Task, now: LogicalTime): Promise<void> {
+  const [checklist] = await database.select().from(checklists).where(eq(checklists.id, task.checklistId));
+  if (!checklist) return;
   const { taskCount } = await countTasks(database, task.checklistId);
   const position = Math.min(task.position, taskCount);
   // NULL when the assignee was removed after the task was deleted.

@@ -61,6 +61,7 @@ function createMutation(name, buildArgument) {
 
 it.each([
   createMutation('setTaskDone', ({ openTask }) => ({ ...openTask, isDone: true })),
+  createMutation('restoreCompletion', ({ openTask }) => ({ ...openTask, completionTime: now })),
   createMutation('moveTask', ({ openTask }) => ({ ...openTask, toIndex: 0 })),
   createMutation('updateTask', ({ openTask }) => ({ ...openTask, content: buildTask() })),
   createMutation('deleteTask', ({ openTask }) => openTask),
@@ -79,7 +80,7 @@ it.each([
     content: buildRoutine({ name: 'Renamed' }),
   })),
   createMutation('deleteRoutine', ({ routineId }) => routineId),
-  createMutation('startRoutine', ({ routineId }) => routineId),
+  createMutation('startRoutine', ({ routineId }) => ({ routineId })),
   createMutation('addPlanEntry', ({ routineId }) => ({
     kind: 'routine',
     refId: routineId,

@@ -33,7 +33,7 @@ export async function insertRun(
   routineId: string,
   { doneCount = Infinity, time = now } = {},
 ) {
-  const checklistId = (await startRoutine(database, routineId, time))!;
+  const checklistId = (await startRoutine(database, { routineId }, time))!;
   for (const task of (await getChecklist(database, checklistId))!.tasks.slice(0, doneCount)) {
     await setTaskDone(database, { taskId: task.id, isDone: true }, time);
   }

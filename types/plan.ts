@@ -17,11 +17,16 @@ export interface PlanEntry {
   note: string;
 }
 
+export interface StoredPlanEntry extends PlanEntry {
+  /** True when the entry only holds the note of a repeat or run, and does not put the routine on `date`. */
+  isNoteOnly: boolean;
+}
+
 /** The records from which the occurrences in `range` derive. */
 export interface PlanRecords {
   range: DateRange;
   routines: Routine[];
-  entries: PlanEntry[];
+  entries: StoredPlanEntry[];
   skips: RoutineSkip[];
   runs: { routineId: string; date: IsoDate; checklistId: string }[];
   pauses: Pause[];
@@ -30,7 +35,7 @@ export interface PlanRecords {
 }
 
 interface OccurrenceBase extends PlanEntry {
-  /** True when a plan entry is stored for this date. */
+  /** True when the user added or moved it to this date. */
   hasEntry: boolean;
   /** True when a routine's repeat rule puts it on this date. */
   isRepeat: boolean;
@@ -57,6 +62,8 @@ export interface Reminder {
   /** The same for the same `timestamp` and `routineId`. */
   id: string;
   timestamp: Timestamp;
+  /** The calendar date of `timestamp`, which is also the date of its occurrences. */
+  date: IsoDate;
   title: string;
   body: string;
   /** The routine that a tap opens; null when the reminder is not about exactly one. */

@@ -25,7 +25,7 @@ export interface Routine extends RoutineContent {
   createdAt: Timestamp;
 }
 
-/** Removes the repeat of a routine from one date. */
+/** Removes a routine's repeat, and its unfinished run, from one date of the plan. */
 export interface RoutineSkip {
   routineId: string;
   date: IsoDate;

@@ -1,4 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
+import { WEEKDAYS } from '@/domain/calendar/week';
+import { deleteChecklist } from '@/storage/checklists';
 import { buildTask } from '@/testing/checklists';
 import {
   advanceTime,
@@ -10,12 +12,12 @@ import {
   selectTab,
 } from '@/testing/renderApp';
 import { renderAppWithRoutine } from '@/testing/renderAppWithRoutine';
-import { insertRoutine } from '@/testing/routines';
+import { insertRoutine, insertRun } from '@/testing/routines';
 import { createTestAccount, createTestServices, type TestServices } from '@/testing/services';
 import { setTimeZone } from '@/testing/time';
 
-async function tapNotification({ notifier }: TestServices, routineId: string | null) {
-  act(() => notifier.tapNotification(routineId));
+async function tapNotification({ notifier }: TestServices, routineId: string | null, date?: string) {
+  act(() => notifier.tapNotification(routineId, date));
   await advanceTime();
 }
 
@@ -34,6 +36,16 @@ describe('the reminder schedule', () => {
     await pressButton(/^Bathroom/);
 
     await pressControl('checkbox', 'Mop');
+
+    expect(services.controls.scheduledReminders[0]).toBe('2027-01-18 18:00 Bathroom');
+  });
+
+  it('omits today’s reminder after the finished run’s checklist is deleted', async () => {
+    const { services, database } = await createTestAccount();
+    const { id } = await insertRun(database, await insertRoutine(database, { reminderTime: '18:00' }));
+    await deleteChecklist(database, id);
+
+    await renderApp(services);
 
     expect(services.controls.scheduledReminders[0]).toBe('2027-01-18 18:00 Bathroom');
   });
@@ -99,6 +111,18 @@ describe('tapping a reminder', () => {
     await renderApp(services);
 
     expect(await screen.findByRole('heading', { name: 'Bathroom' })).toBeOnTheScreen();
+  });
+
+  it('opens a new run, not yesterday’s finished one, before dayStartHour', async () => {
+    const { services, database } = await createTestAccount({ settings: { dayStartHour: 8 } });
+    await insertRun(database, await insertRoutine(database, { repeatDays: WEEKDAYS, reminderTime: '07:30' }));
+    jest.setSystemTime(new Date('2027-01-12T07:29'));
+    await renderApp(services);
+    const [{ routineId, date }] = await services.notifier.listScheduledNotifications();
+
+    await tapNotification(services, routineId, date);
+
+    expect(await screen.findByRole('checkbox', { name: 'Task 1' })).not.toBeChecked();
   });
 
   it('returns to Today when the reminder has no routineId', async () => {

@@ -5,6 +5,7 @@ import { useUpcomingPlan } from '@/hooks/useUpcomingPlan';
 import { useServices } from '@/context/ServicesContext';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { TapListener } from '@/services/device/notifier';
 import { useGetNotificationPermissionQuery } from '@/store/reminders/permission';
 import { rebuildReminders } from '@/store/reminders/rebuildReminders';
 
@@ -32,12 +33,12 @@ function useReminderTaps(): void {
   const { notifier } = useServices();
   const openRoutine = useOpenRoutine();
 
-  const handleTap = useEffectEvent((routineId: string | null) => {
-    if (routineId) void openRoutine(routineId);
+  const handleTap = useEffectEvent<TapListener>((routineId, date) => {
+    if (routineId) void openRoutine(routineId, date);
     else navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
   });
 
-  useEffect(() => notifier.addTapListener((routineId) => handleTap(routineId)), [notifier]);
+  useEffect(() => notifier.addTapListener((routineId, date) => handleTap(routineId, date)), [notifier]);
 }
 
 export function useReminders(): void {

@@ -11,7 +11,7 @@ interface FakeNotifier extends Notifier {
 export function createFakeNotifier(controls: DevControls): FakeNotifier {
   let reminders: Reminder[] = [];
   let tapListener: TapListener | null = null;
-  const pendingTaps: Reminder['routineId'][] = [];
+  const pendingTaps: Parameters<TapListener>[] = [];
 
   function setReminders(values: Reminder[]): void {
     reminders = [...values].sort((first, second) => first.timestamp - second.timestamp);
@@ -34,14 +34,14 @@ export function createFakeNotifier(controls: DevControls): FakeNotifier {
     clearNotifications: async () => setReminders([]),
     addTapListener(listener) {
       tapListener = listener;
-      for (const routineId of pendingTaps.splice(0)) listener(routineId);
+      for (const tap of pendingTaps.splice(0)) listener(...tap);
       return () => {
         tapListener = null;
       };
     },
-    tapNotification(routineId) {
-      if (tapListener) tapListener(routineId);
-      else pendingTaps.push(routineId);
+    tapNotification(...tap) {
+      if (tapListener) tapListener(...tap);
+      else pendingTaps.push(tap);
     },
   };
 }

@@ -45,7 +45,7 @@ function addSource(
       return { source, title: routine.name, scanId: null, roomId: null };
     }
     case 'manual':
-      records.planEntries.push({ id, date, routineId: null, checklistId, note: '' });
+      records.planEntries.push({ id, date, routineId: null, checklistId, note: '', isNoteOnly: false });
       return { source, title: `${room.name} tidy`, scanId: null, roomId: null };
   }
 }
@@ -59,7 +59,8 @@ export function addChecklist(generator: Generator, index: number, time: LogicalT
   const sourceFields = addSource(generator, { index, checklistId }, time);
 
   function addPoints(kind: PointsKind, refId: string, minutes: number): void {
-    const event = { kind, refId, minutes, logicalDate: time.date, createdAt: time.timestamp };
+    const roomId = kind === 'task' ? sourceFields.roomId : null;
+    const event = { kind, refId, roomId, minutes, logicalDate: time.date, createdAt: time.timestamp };
     records.pointsEvents.push({ ...event, id: random.createId(), points: POINTS_BY_KIND[kind] });
   }
 

@@ -25,6 +25,7 @@ export const foreignKeysByTable: Partial<Record<TableName, Record<string, TableN
   roomScans: { roomId: 'rooms' },
   checklists: { scanId: 'roomScans', roomId: 'rooms' },
   tasks: { checklistId: 'checklists', memberId: 'members' },
+  pointsEvents: { roomId: 'rooms' },
   routineTasks: { routineId: 'routines', memberId: 'members' },
   routineRuns: { routineId: 'routines', checklistId: 'checklists' },
   routineSkips: { routineId: 'routines' },

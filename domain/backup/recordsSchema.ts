@@ -63,6 +63,7 @@ const pointsEventSchema = createRowSchema({
   kind: z.enum(['task', 'checklistComplete', 'routineComplete']),
   points: z.int().min(0).max(100),
   refId: idSchema,
+  roomId: idSchema.nullable(),
   minutes: z.int().min(0).max(60),
   logicalDate: dateSchema,
   createdAt: timestampSchema,
@@ -88,6 +89,7 @@ const planEntrySchema = createRowSchema({
   routineId: idSchema.nullable(),
   checklistId: idSchema.nullable(),
   note: textSchema,
+  isNoteOnly: z.boolean(),
 }).refine((entry) => (entry.routineId === null) !== (entry.checklistId === null), { path: ['routineId'] });
 
 const pauseSchema = createRowSchema({ startDate: dateSchema, endDate: dateSchema });

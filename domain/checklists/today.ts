@@ -1,6 +1,7 @@
 import { addDaysToDate } from '@/domain/calendar/isoDate';
 import type { IsoDate, Timestamp } from '@/types/calendar';
 import type { ChecklistWithTasks, Task } from '@/types/checklist';
+import type { PlanRecords } from '@/types/plan';
 import { getOpenTasks } from './progress';
 
 const INACTIVE_DAY_COUNT = 3;
@@ -13,6 +14,19 @@ export function getEarlierCutoffDate(today: IsoDate): IsoDate {
 
 function getLastActivityTime({ createdAt, tasks }: ChecklistWithTasks): Timestamp {
   return Math.max(createdAt, ...tasks.map((task) => task.doneAt ?? 0));
+}
+
+/** True when the checklist is on the plan after `today`, as an entry or a run, and not on `today`. */
+export function isPlannedForLater(
+  checklistId: string,
+  { entries, runs }: PlanRecords,
+  today: IsoDate,
+): boolean {
+  const dates = [
+    ...entries.filter((entry) => entry.refId === checklistId),
+    ...runs.filter((run) => run.checklistId === checklistId),
+  ].map(({ date }) => date);
+  return !dates.includes(today) && dates.some((date) => date > today);
 }
 
 /** Returns the open tasks in the order they are offered: unassigned ones, then those assigned to a member. */

@@ -12,6 +12,11 @@ export function isOccurrenceDone({ checklist }: Occurrence): boolean {
   return checklist !== null && checklist.completedAt !== null;
 }
 
+/** False for a routine that is on the plan only because it was started on that date. */
+export function isOccurrencePlanned({ hasEntry, isRepeat }: Occurrence): boolean {
+  return hasEntry || isRepeat;
+}
+
 /** A started routine has the title and tasks of its run, which later edits to the routine do not change. */
 export function getOccurrenceContent(occurrence: Occurrence): { title: string; tasks: TaskContent[] } {
   if (occurrence.kind === 'checklist') return occurrence.checklist;
@@ -33,24 +38,24 @@ export function findRunChecklist(
 
 function getRoutineOccurrences(records: PlanRecords, date: IsoDate): Occurrence[] {
   const isPaused = findPause(records.pauses, date) !== undefined;
-  return records.routines
-    .map((routine): Occurrence => {
-      const entry = records.entries.find(
-        ({ refId, date: entryDate }) => refId === routine.id && entryDate === date,
-      );
-      const isSkipped = records.skips.some((skip) => skip.routineId === routine.id && skip.date === date);
-      return {
-        kind: 'routine',
-        refId: routine.id,
-        date,
-        note: entry?.note ?? '',
-        hasEntry: entry !== undefined,
-        isRepeat: !isPaused && !isSkipped && isRepeatDate(routine, date),
-        routine,
-        checklist: findRunChecklist(records, routine.id, date),
-      };
-    })
-    .filter((occurrence) => occurrence.hasEntry || occurrence.isRepeat || isOccurrenceDone(occurrence));
+  return records.routines.flatMap((routine) => {
+    const entry = records.entries.find(
+      ({ refId, date: entryDate }) => refId === routine.id && entryDate === date,
+    );
+    const isSkipped = records.skips.some((skip) => skip.routineId === routine.id && skip.date === date);
+    const occurrence: Occurrence = {
+      kind: 'routine',
+      refId: routine.id,
+      date,
+      note: entry?.note ?? '',
+      hasEntry: entry !== undefined && !entry.isNoteOnly,
+      isRepeat: !isPaused && !isSkipped && isRepeatDate(routine, date),
+      routine,
+      checklist: findRunChecklist(records, routine.id, date),
+    };
+    const hasVisibleRun = isOccurrenceDone(occurrence) || (occurrence.checklist !== null && !isSkipped);
+    return isOccurrencePlanned(occurrence) || hasVisibleRun ? [occurrence] : [];
+  });
 }
 
 function getChecklistOccurrences({ entries, checklists }: PlanRecords, date: IsoDate): Occurrence[] {
@@ -68,7 +73,7 @@ function getSortKey({ routine }: Occurrence): string {
 
 /**
  * Returns what is on the plan for `date`, by reminder time. Plan, Today and reminders all use it. A routine
- * occurs at most once: when it repeats on that date, has an entry for it, or was finished on it.
+ * occurs at most once: when it repeats on that date, has an entry for it, or has a run on it.
  */
 export function getOccurrences(records: PlanRecords, date: IsoDate): Occurrence[] {
   return [...getRoutineOccurrences(records, date), ...getChecklistOccurrences(records, date)].sort(

@@ -130,6 +130,15 @@ describe('getReminders', () => {
     expect(formatTimes(reminders)).toEqual(['2027-01-14 18:00']);
   });
 
+  it('omits a run that was never planned', () => {
+    const reminders = getRemindersAt('2027-01-11T12:00', [{ repeatDays: [], reminderTime: '18:00' }], {
+      runs: [{ routineId: 'routine-0', date: '2027-01-11', checklistId: 'checklist' }],
+      checklists: [{ id: 'checklist', completedAt: null }],
+    });
+
+    expect(reminders).toEqual([]);
+  });
+
   it('omits a plan entry on a paused day', () => {
     const reminders = getRemindersAt('2027-01-11T12:00', [{ repeatDays: [], reminderTime: '18:00' }], {
       entries: [{ kind: 'routine', refId: 'routine-0', date: '2027-01-15', note: '' }],

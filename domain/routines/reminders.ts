@@ -1,4 +1,4 @@
-import { addDaysToDate } from '@/domain/calendar/isoDate';
+import { addDaysToDate, toIsoDate } from '@/domain/calendar/isoDate';
 import { getLocalTimestamp } from '@/domain/calendar/timeOfDay';
 import { sumMinutes } from '@/domain/checklists/progress';
 import { formatCount } from '@/domain/text';
@@ -6,7 +6,7 @@ import type { IsoDate, Timestamp } from '@/types/calendar';
 import type { DateRange, PlanRecords, Reminder } from '@/types/plan';
 import type { Routine } from '@/types/routine';
 import { findPause } from './findPause';
-import { getOccurrences, isOccurrenceDone } from './occurrences';
+import { getOccurrences, isOccurrenceDone, isOccurrencePlanned } from './occurrences';
 
 /** iOS holds at most 64 pending notifications. */
 const MAX_REMINDER_COUNT = 60;
@@ -29,7 +29,7 @@ function groupRoutinesByTimestamp(records: PlanRecords, now: Timestamp): Map<Tim
     date = addDaysToDate(date, 1)
   ) {
     if (findPause(records.pauses, date)) continue;
-    for (const occurrence of getOccurrences(records, date)) {
+    for (const occurrence of getOccurrences(records, date).filter(isOccurrencePlanned)) {
       const { routine } = occurrence;
       if (!routine?.reminderTime || isOccurrenceDone(occurrence)) continue;
       const timestamp = getLocalTimestamp(date, routine.reminderTime);
@@ -43,7 +43,8 @@ function createReminder(
   timestamp: Timestamp,
   content: Pick<Reminder, 'title' | 'body' | 'routineId'>,
 ): Reminder {
-  return { ...content, timestamp, id: `reminder:${timestamp}:${content.routineId ?? 'all'}` };
+  const date = toIsoDate(new Date(timestamp));
+  return { ...content, timestamp, date, id: `reminder:${timestamp}:${content.routineId ?? 'all'}` };
 }
 
 function createRoutineReminder(timestamp: Timestamp, routines: Routine[]): Reminder {

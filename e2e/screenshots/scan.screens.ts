@@ -33,6 +33,8 @@ test('scan progress and failures', async ({ page, context }) => {
   await getButton(page, 'Not now').click();
   await getVisibleText(page, 'Waiting to send').scrollIntoViewIfNeeded();
   await captureScreen(page, 'scan-pending');
+  await selectTab(page, 'Today');
+  await captureScreen(page, 'today-pending-scan');
 
   await context.setOffline(false);
   await page.route('**/ai/room-scan', () => undefined);

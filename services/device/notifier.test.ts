@@ -21,10 +21,12 @@ jest.mock('expo-notifications', () => ({
 const reminder = {
   id: 'reminder-1',
   timestamp: 1_800_000_000_000,
+  date: '2027-01-15',
   title: 'Bathroom',
   body: '3 tasks',
   routineId: 'routine-1',
 };
+const reminderData = { routineId: 'routine-1', date: '2027-01-15' };
 const expectedChannelIds = Platform.OS === 'android' ? ['reminders'] : [];
 
 function buildResponse(data: unknown) {
@@ -86,7 +88,7 @@ describe('scheduling', () => {
 
     expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
       identifier: 'reminder-1',
-      content: { title: 'Bathroom', body: '3 tasks', sound: true, data: { routineId: 'routine-1' } },
+      content: { title: 'Bathroom', body: '3 tasks', sound: true, data: reminderData },
       trigger: { type: 'date', date: reminder.timestamp, channelId: 'reminders' },
     });
   });
@@ -132,25 +134,25 @@ describe('scheduling', () => {
 describe('taps', () => {
   it('reports and clears the response that launched the app', () => {
     const listener = jest.fn();
-    Notifications.getLastNotificationResponse.mockReturnValueOnce(buildResponse({ routineId: 'routine-1' }));
+    Notifications.getLastNotificationResponse.mockReturnValueOnce(buildResponse(reminderData));
 
     createNotifier().addTapListener(listener);
 
-    expect(listener.mock.calls).toEqual([['routine-1']]);
+    expect(listener.mock.calls).toEqual([['routine-1', '2027-01-15']]);
     expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
   });
 
   it.each([
-    [{ routineId: 'routine-1' }, 'routine-1'],
-    [{}, null],
-    [null, null],
-  ])('reports a response with data %j as routineId %s', (data, expected) => {
+    [reminderData, ['routine-1', '2027-01-15']],
+    [{}, [null]],
+    [null, [null]],
+  ])('reports a response with data %j as %j', (data, expectedArguments) => {
     const listener = jest.fn();
     createNotifier().addTapListener(listener);
     const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
 
     emitResponse(buildResponse(data));
 
-    expect(listener.mock.calls).toEqual([[expected]]);
+    expect(listener.mock.calls).toEqual([expectedArguments]);
   });
 });

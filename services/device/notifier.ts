@@ -9,7 +9,7 @@ export type PermissionStatus = 'granted' | 'requestable' | 'denied';
 
 export type ScheduledNotification = Pick<Reminder, 'id' | 'title' | 'body'>;
 
-export type TapListener = (routineId: Reminder['routineId']) => void;
+export type TapListener = (routineId: Reminder['routineId'], date?: Reminder['date']) => void;
 
 export interface Notifier {
   getPermissionStatus(): Promise<PermissionStatus>;
@@ -77,11 +77,11 @@ export function createNotifier(): Notifier {
         body: content.body ?? '',
       }));
     },
-    async scheduleNotification({ id, timestamp, title, body, routineId }) {
+    async scheduleNotification({ id, timestamp, date, title, body, routineId }) {
       await ensureChannel();
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, sound: true, data: routineId ? { routineId } : {} },
+        content: { title, body, sound: true, data: routineId ? { routineId, date } : {} },
         // A trigger without `type` fires at once.
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
@@ -98,8 +98,9 @@ export function createNotifier(): Notifier {
     addTapListener(listener) {
       function reportTap({ notification }: Notifications.NotificationResponse): void {
         Notifications.clearLastNotificationResponse();
-        const routineId = notification.request.content.data?.routineId;
-        listener(typeof routineId === 'string' ? routineId : null);
+        const { routineId, date } = notification.request.content.data ?? {};
+        if (typeof routineId === 'string' && typeof date === 'string') listener(routineId, date);
+        else listener(null);
       }
 
       const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);

@@ -1,6 +1,7 @@
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import type { PointsKind } from '@/domain/points/points';
 import { idColumn } from './columns';
+import { rooms } from './rooms';
 
 export const pointsEvents = sqliteTable(
   'points_events',
@@ -10,6 +11,8 @@ export const pointsEvents = sqliteTable(
     points: integer().notNull(),
     /** A task id, or a checklist id for a bonus. Not a foreign key: points outlive deleted work. */
     refId: text().notNull(),
+    /** The room of the task's checklist, and null for a bonus. */
+    roomId: text().references(() => rooms.id, { onDelete: 'set null' }),
     /** The task's estimate when it was done, and 0 for a bonus. */
     minutes: integer().notNull().default(0),
     /** Stored, so that travel or a changed dayStartHour does not rewrite history. */
@@ -19,5 +22,6 @@ export const pointsEvents = sqliteTable(
   (table) => [
     uniqueIndex('points_events_ref_index').on(table.refId, table.kind),
     index('points_events_date_index').on(table.kind, table.logicalDate, table.points),
+    index('points_events_room_index').on(table.roomId, table.logicalDate),
   ],
 );

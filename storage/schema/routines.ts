@@ -45,6 +45,7 @@ export const routineRuns = sqliteTable(
   (table) => [
     uniqueIndex('routine_runs_date_index').on(table.date, table.routineId),
     uniqueIndex('routine_runs_checklist_index').on(table.checklistId),
+    index('routine_runs_routine_index').on(table.routineId, table.date),
   ],
 );
 
@@ -69,6 +70,7 @@ export const planEntries = sqliteTable(
     routineId: text().references(() => routines.id, { onDelete: 'cascade' }),
     checklistId: text().references(() => checklists.id, { onDelete: 'cascade' }),
     note: text().notNull().default(''),
+    isNoteOnly: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [
     uniqueIndex('plan_entries_date_index').on(table.date, table.routineId),

@@ -1,26 +1,28 @@
-import * as queries from '@/storage/checklistQueries';
+import { getChecklist } from '@/storage/checklistQueries';
 import * as checklists from '@/storage/checklists';
+import { getTodayChecklists, listEarlierChecklists, type TodayChecklists } from '@/storage/todayQueries';
 import { createQueryFn, pageIndexOptions } from '@/store/createQueryFn';
 import { databaseApi } from '@/store/databaseApi';
+import { PLAN_RECORD_TAGS } from '@/store/plan/planEndpoints';
 import type { IsoDate } from '@/types/calendar';
 import type { ChecklistWithTasks } from '@/types/checklist';
 
 export const checklistApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     getChecklist: build.query<ChecklistWithTasks | null, string>({
-      queryFn: createQueryFn(queries.getChecklist),
+      queryFn: createQueryFn(getChecklist),
       providesTags: (_result, _error, id) => [{ type: 'Checklist', id }],
     }),
-    getTodayChecklists: build.query<queries.TodayChecklists, IsoDate>({
-      queryFn: createQueryFn(queries.getTodayChecklists),
-      providesTags: ['ChecklistList'],
+    getTodayChecklists: build.query<TodayChecklists, IsoDate>({
+      queryFn: createQueryFn(getTodayChecklists),
+      providesTags: PLAN_RECORD_TAGS,
     }),
     listEarlierChecklists: build.infiniteQuery<ChecklistWithTasks[], IsoDate, number>({
       infiniteQueryOptions: pageIndexOptions,
       queryFn: createQueryFn((database, { queryArg, pageParam }) =>
-        queries.listEarlierChecklists(database, queryArg, pageParam),
+        listEarlierChecklists(database, queryArg, pageParam),
       ),
-      providesTags: ['ChecklistList'],
+      providesTags: PLAN_RECORD_TAGS,
     }),
     createChecklist: build.mutation<string, checklists.NewChecklist>({
       queryFn: createQueryFn(checklists.createChecklist),

@@ -1,19 +1,25 @@
 import { moveItem } from '@/domain/checklists/moveItem';
 import { selectToday } from '@/store/clock';
-import { isSaved } from '@/store/isSaved';
 import type { AppThunk } from '@/store/types';
+import type { LogicalTime } from '@/types/calendar';
 import type { Task } from '@/types/checklist';
 import { checklistApi } from './checklistEndpoints';
 import { taskApi } from './taskEndpoints';
 
-interface OptimisticUpdate {
+type Mutation<Value> = AppThunk<{ data?: Value; error?: unknown }>;
+
+interface OptimisticUpdate<Value> {
   checklistId: string;
   updateTasks: (tasks: Task[]) => Task[];
-  mutation: AppThunk<{ error?: unknown }>;
+  mutation: Mutation<Value>;
 }
 
-/** Updates the cached tasks at once, and reverts them when `mutation` fails. Resolves to its success. */
-function applyOptimisticUpdate({ checklistId, updateTasks, mutation }: OptimisticUpdate): AppThunk<boolean> {
+/** Updates the cached tasks at once, and reverts them when `mutation` fails. Resolves to its result. */
+function applyOptimisticUpdate<Value>({
+  checklistId,
+  updateTasks,
+  mutation,
+}: OptimisticUpdate<Value>): Mutation<Value> {
   return async (dispatch, getState) => {
     const { updateQueryData } = checklistApi.util;
     const patches = [
@@ -26,13 +32,16 @@ function applyOptimisticUpdate({ checklistId, updateTasks, mutation }: Optimisti
       }),
     ].map((update) => dispatch(update));
 
-    const wasSaved = await isSaved(dispatch(mutation));
-    if (!wasSaved) patches.forEach((patch) => patch.undo());
-    return wasSaved;
+    const result = await dispatch(mutation);
+    if (result.error) patches.forEach((patch) => patch.undo());
+    return result;
   };
 }
 
-export function setTaskDone({ id: taskId, checklistId }: Task, isDone: boolean): AppThunk<boolean> {
+export function setTaskDone(
+  { id: taskId, checklistId }: Task,
+  isDone: boolean,
+): Mutation<LogicalTime | null> {
   const changes = { done: isDone, doneAt: isDone ? Date.now() : null };
   return applyOptimisticUpdate({
     checklistId,
@@ -45,7 +54,7 @@ export function moveTask(
   { id: taskId, checklistId }: Task,
   fromIndex: number,
   toIndex: number,
-): AppThunk<boolean> {
+): Mutation<void> {
   return applyOptimisticUpdate({
     checklistId,
     updateTasks: (tasks) => moveItem(tasks, fromIndex, toIndex),

@@ -1,6 +1,7 @@
 import * as tasks from '@/storage/tasks';
 import { createQueryFn } from '@/store/createQueryFn';
 import { databaseApi } from '@/store/databaseApi';
+import type { LogicalTime } from '@/types/calendar';
 import type { Task, TaskContent } from '@/types/checklist';
 
 interface TaskKey {
@@ -15,8 +16,12 @@ function getInvalidatedTags(_result: unknown, _error: unknown, { checklistId }: 
 
 export const taskApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
-    setTaskDone: build.mutation<void, TaskKey & { isDone: boolean }>({
+    setTaskDone: build.mutation<LogicalTime | null, TaskKey & { isDone: boolean }>({
       queryFn: createQueryFn(tasks.setTaskDone),
+      invalidatesTags: getInvalidatedTags,
+    }),
+    restoreCompletion: build.mutation<void, TaskKey & { completionTime: LogicalTime }>({
+      queryFn: createQueryFn(tasks.restoreCompletion),
       invalidatesTags: getInvalidatedTags,
     }),
     moveTask: build.mutation<void, TaskKey & { toIndex: number }>({
@@ -42,5 +47,10 @@ export const taskApi = databaseApi.injectEndpoints({
   }),
 });
 
-export const { useAddTaskMutation, useUpdateTaskMutation, useDeleteTaskMutation, useRestoreTaskMutation } =
-  taskApi;
+export const {
+  useAddTaskMutation,
+  useUpdateTaskMutation,
+  useDeleteTaskMutation,
+  useRestoreTaskMutation,
+  useRestoreCompletionMutation,
+} = taskApi;

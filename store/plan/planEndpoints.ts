@@ -4,11 +4,14 @@ import { createQueryFn } from '@/store/createQueryFn';
 import { databaseApi } from '@/store/databaseApi';
 import type { DateRange, Occurrence, PlanEntry, PlanRecords } from '@/types/plan';
 
+/** The tags of every query that calls `getPlanRecords`. */
+export const PLAN_RECORD_TAGS = ['Plan', 'Routine', 'Pause', 'ChecklistList'] as const;
+
 const planApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     getPlanRecords: build.query<PlanRecords, DateRange>({
       queryFn: createQueryFn(queries.getPlanRecords),
-      providesTags: ['Plan', 'Routine', 'Pause', 'ChecklistList'],
+      providesTags: PLAN_RECORD_TAGS,
     }),
     getPlanTargets: build.query<queries.PlanTargets, void>({
       queryFn: createQueryFn(queries.getPlanTargets),
@@ -20,15 +23,15 @@ const planApi = databaseApi.injectEndpoints({
     }),
     updateOccurrence: build.mutation<void, plan.OccurrenceUpdate>({
       queryFn: createQueryFn(plan.updateOccurrence),
-      invalidatesTags: ['Plan'],
+      invalidatesTags: ['Plan', 'Checklist', 'ChecklistList'],
     }),
     deleteOccurrence: build.mutation<void, Occurrence>({
       queryFn: createQueryFn(plan.deleteOccurrence),
-      invalidatesTags: ['Plan'],
+      invalidatesTags: ['Plan', 'Checklist', 'ChecklistList'],
     }),
     restoreOccurrence: build.mutation<void, Occurrence>({
       queryFn: createQueryFn(plan.restoreOccurrence),
-      invalidatesTags: ['Plan'],
+      invalidatesTags: ['Plan', 'ChecklistList'],
     }),
   }),
 });

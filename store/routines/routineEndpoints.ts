@@ -21,7 +21,7 @@ const routineApi = databaseApi.injectEndpoints({
       queryFn: createQueryFn(routines.deleteRoutine),
       invalidatesTags: ['Routine', 'Plan'],
     }),
-    startRoutine: build.mutation<string | null, string>({
+    startRoutine: build.mutation<string | null, routines.RoutineStart>({
       queryFn: createQueryFn(routines.startRoutine),
       invalidatesTags: ['ChecklistList', 'Plan'],
     }),

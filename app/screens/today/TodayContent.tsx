@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { ChecklistRow } from '@/components/checklists/ChecklistRow';
 import { CompletionCard } from '@/components/checklists/CompletionCard';
 import { IconTile } from '@/components/ui/IconTile';
@@ -8,27 +8,36 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { areAllTasksDone } from '@/domain/checklists/progress';
-import { findUpNextTask } from '@/domain/checklists/today';
+import { findUpNextTask, isPlannedForLater } from '@/domain/checklists/today';
+import { getOccurrences, isOccurrenceDone, isOccurrencePlanned } from '@/domain/routines/occurrences';
 import { formatCount } from '@/domain/text';
-import type { TodayChecklists } from '@/storage/checklistQueries';
-import type { Occurrence } from '@/types/plan';
+import { useToday } from '@/hooks/useToday';
+import type { TodayChecklists } from '@/storage/todayQueries';
+import type { PlanRecords } from '@/types/plan';
 import { NewChecklistButton } from './NewChecklistButton';
 import { OpenChecklistCard } from './OpenChecklistCard';
 import { PauseBanner } from './PauseBanner';
+import { PendingScans } from './PendingScans';
 import { StartPrompts } from './StartPrompts';
 import { TodayPlan } from './TodayPlan';
 import { UpNextCard } from './UpNextCard';
 import { useToggledTasks } from './useToggledTasks';
 
 interface TodayContentProps extends TodayChecklists {
-  occurrences: Occurrence[];
+  records: PlanRecords;
 }
 
-export function TodayContent({ checklists, earlierCount, occurrences }: TodayContentProps): ReactNode {
+export function TodayContent({ checklists, earlierCount, records }: TodayContentProps): ReactNode {
   const navigation = useNavigation();
+  const today = useToday();
   const { toggledTaskIds, lastToggledChecklistId, toggleTask } = useToggledTasks();
 
-  const upNextTask = findUpNextTask(checklists);
+  // A run that was never planned is listed with the other checklists only.
+  const occurrences = useMemo(
+    () => getOccurrences(records, today).filter(isOccurrencePlanned),
+    [records, today],
+  );
+  const upNextTask = findUpNextTask(checklists.filter(({ id }) => !isPlannedForLater(id, records, today)));
   const openChecklists = checklists.filter(
     ({ completedAt, tasks }) => completedAt === null || tasks.some((task) => toggledTaskIds.has(task.id)),
   );
@@ -50,6 +59,7 @@ export function TodayContent({ checklists, earlierCount, occurrences }: TodayCon
         upNextTask && <UpNextCard task={upNextTask} />
       )}
       <TodayPlan occurrences={occurrences} />
+      <PendingScans />
 
       {openChecklists.length > 0 && <SectionHeading title="Open tasks" />}
       {openChecklists.map((checklist) => (
@@ -78,7 +88,7 @@ export function TodayContent({ checklists, earlierCount, occurrences }: TodayCon
         ))}
       </ListSection>
 
-      {!justCompleted && !upNextTask && <StartPrompts />}
+      {!justCompleted && !upNextTask && occurrences.every(isOccurrenceDone) && <StartPrompts />}
       <NewChecklistButton />
     </>
   );

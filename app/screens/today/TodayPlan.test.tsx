@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { WEEKDAYS } from '@/domain/calendar/week';
+import { addPlanEntry } from '@/storage/plan';
 import { pointsEvents, routineRuns } from '@/storage/schema';
+import { insertChecklist } from '@/testing/checklists';
 import { pressButton, pressControl, renderApp, selectTab } from '@/testing/renderApp';
 import { renderAppWithRoutine } from '@/testing/renderAppWithRoutine';
 import { insertRoutine, insertRun } from '@/testing/routines';
@@ -11,6 +13,40 @@ describe('Today’s plan', () => {
     await renderAppWithRoutine({ repeatDays: [2] });
 
     expect(screen.queryByText('Today’s plan')).not.toBeOnTheScreen();
+  });
+
+  it('replaces the start prompts while it has something unfinished', async () => {
+    await renderAppWithRoutine({ repeatDays: [1] });
+    await screen.findByText('Today’s plan');
+
+    expect(screen.queryByText('Not sure where to start?')).not.toBeOnTheScreen();
+  });
+
+  it('leaves no open tasks behind when an opened routine is skipped', async () => {
+    await renderAppWithRoutine({ repeatDays: [1] });
+    await pressButton(/^Bathroom/);
+    await pressButton('Back');
+    await selectTab('Plan');
+    await pressButton(/^Bathroom/);
+
+    await pressButton(/^Skip this time/);
+    await selectTab('Today');
+
+    expect(screen.queryByRole('checkbox', { name: 'Task 1' })).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    [['2027-01-16'], 0],
+    [['2027-01-11', '2027-01-16'], 1],
+  ])('gives a checklist planned for %j %d Up next tasks', async (dates, expectedCount) => {
+    const { services, database } = await createTestAccount();
+    const { id: refId } = await insertChecklist(database);
+    for (const date of dates) await addPlanEntry(database, { kind: 'checklist', refId, date, note: '' });
+
+    await renderApp(services);
+    await screen.findByText('Open tasks');
+
+    expect(screen.queryAllByRole('button', { name: 'Start Task 1' })).toHaveLength(expectedCount);
   });
 
   it('offers a daily routine once on Friday, and keeps the points of Monday’s unfinished run', async () => {

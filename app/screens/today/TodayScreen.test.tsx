@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { insertChecklist } from '@/testing/checklists';
+import { createPendingScan } from '@/storage/scans';
+import { members } from '@/storage/schema';
+import { buildTask, insertChecklist } from '@/testing/checklists';
 import {
   advanceTime,
   pressButton,
@@ -9,7 +11,7 @@ import {
   returnToForeground,
 } from '@/testing/renderApp';
 import { createTestAccount } from '@/testing/services';
-import { parseLogicalTime } from '@/testing/time';
+import { now, parseLogicalTime } from '@/testing/time';
 
 async function renderTodayWithChecklist(options) {
   const { services, database } = await createTestAccount();
@@ -81,6 +83,25 @@ describe('suggestions', () => {
     await renderTodayWithChecklist({ doneCount: 1 });
 
     expect(await screen.findByRole('button', { name: 'Start Task 2' })).toBeOnTheScreen();
+  });
+
+  it('leads with an unassigned task before an assigned one', async () => {
+    const { services, database } = await createTestAccount();
+    await database.insert(members).values({ id: 'sam', name: 'Sam' });
+    await insertChecklist(database, { tasks: [buildTask({ memberId: 'sam' }), buildTask({ title: 'Mop' })] });
+
+    await renderApp(services);
+
+    expect(await screen.findByRole('button', { name: 'Start Mop' })).toBeOnTheScreen();
+  });
+
+  it('lists a pending scan with Retry', async () => {
+    const { services, database } = await createTestAccount();
+    await createPendingScan(database, { roomName: 'Attic', timeBudgetMin: 10, photoUri: 'attic.jpg' }, now);
+
+    await renderApp(services);
+
+    expect(await screen.findByRole('button', { name: 'Retry: Attic' })).toBeOnTheScreen();
   });
 
   it('opens the built-in 10-minute reset', async () => {
