@@ -40,7 +40,7 @@ test('a planned checklist shows in Today’s plan on its date', async ({ page })
   await page.clock.setSystemTime('2027-01-16T09:00:00Z');
   await page.reload();
 
-  await expect(getRow(page, 'Garage')).toContainText('If it’s dry');
+  await expect(page.getByRole('group', { name: 'Today’s plan' })).toContainText(/Garage.*If it’s dry/);
 });
 
 test('moving an occurrence leaves the next week unchanged', async ({ page }) => {
