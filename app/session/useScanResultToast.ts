@@ -3,12 +3,14 @@ import { use } from 'react';
 import { useShowToast } from '@/context/ToastContext';
 import { describeFailure } from '@/domain/describeFailure';
 import { useActionListener } from '@/hooks/useActionListener';
+import { usePushChecklist } from '@/hooks/usePushChecklist';
 import { finishScanRequest } from '@/store/scans/scanRequestsSlice';
 
 /** Reports the outcome of a scan whose progress screen the user has left. */
 export function useScanResultToast(): void {
   const navigation = useNavigation();
   const container = use(NavigationContainerRefContext);
+  const pushChecklist = usePushChecklist();
   const showToast = useShowToast();
 
   useActionListener(finishScanRequest.match, ({ payload: { scanId, result } }) => {
@@ -20,7 +22,7 @@ export function useScanResultToast(): void {
         message: 'Your checklist is ready.',
         action: {
           label: 'Open',
-          onPress: () => navigation.navigate('Checklist', { checklistId: result.value }),
+          onPress: () => pushChecklist(result.value),
         },
       });
     } else if (result.failure.kind !== 'cancelled') {
