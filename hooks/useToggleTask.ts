@@ -8,10 +8,10 @@ import type { Task } from '@/types/checklist';
 import { useAppDispatch } from './useStore';
 
 /**
- * Returns a stable function that ticks or unticks a task, and resolves to whether that was stored. Unticking
- * a task done before today offers Undo, because ticking it again would not restore that streak day.
+ * Returns a stable function that ticks or unticks a task. Unticking a task done before today offers
+ * Undo, because ticking it again would not restore that streak day.
  */
-export function useToggleTask(): (task: Task) => Promise<boolean> {
+export function useToggleTask(): (task: Task) => Promise<void> {
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
@@ -20,7 +20,7 @@ export function useToggleTask(): (task: Task) => Promise<boolean> {
   return useCallback(
     async (task) => {
       if (!task.done) haptics.playLightImpact();
-      const { data: completionTime, error } = await dispatch(setTaskDone(task, !task.done));
+      const { data: completionTime } = await dispatch(setTaskDone(task, !task.done));
       if (completionTime) {
         const completion = { checklistId: task.checklistId, taskId: task.id, completionTime };
         showToast({
@@ -28,7 +28,6 @@ export function useToggleTask(): (task: Task) => Promise<boolean> {
           action: { label: 'Undo', onPress: () => void restoreCompletion(completion) },
         });
       }
-      return error === undefined;
     },
     [dispatch, haptics, restoreCompletion, showToast],
   );

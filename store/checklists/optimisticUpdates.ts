@@ -2,7 +2,7 @@ import { moveItem } from '@/domain/checklists/moveItem';
 import { selectToday } from '@/store/clock';
 import type { AppThunk } from '@/store/types';
 import type { LogicalTime } from '@/types/calendar';
-import type { Task } from '@/types/checklist';
+import type { ChecklistWithTasks, Task } from '@/types/checklist';
 import { checklistApi } from './checklistEndpoints';
 import { taskApi } from './taskEndpoints';
 
@@ -10,25 +10,26 @@ type Mutation<Value> = AppThunk<{ data?: Value; error?: unknown }>;
 
 interface OptimisticUpdate<Value> {
   checklistId: string;
-  updateTasks: (tasks: Task[]) => Task[];
+  /** Mutates an Immer draft. Tasks that it leaves alone keep their identity, so their rows do not render. */
+  updateDraft: (checklist: ChecklistWithTasks) => void;
   mutation: Mutation<Value>;
 }
 
 /** Updates the cached tasks at once, and reverts them when `mutation` fails. Resolves to its result. */
 function applyOptimisticUpdate<Value>({
   checklistId,
-  updateTasks,
+  updateDraft,
   mutation,
 }: OptimisticUpdate<Value>): Mutation<Value> {
   return async (dispatch, getState) => {
     const { updateQueryData } = checklistApi.util;
     const patches = [
       updateQueryData('getChecklist', checklistId, (checklist) => {
-        if (checklist) checklist.tasks = updateTasks(checklist.tasks);
+        if (checklist) updateDraft(checklist);
       }),
       updateQueryData('getTodayChecklists', selectToday(getState()), ({ checklists }) => {
         const checklist = checklists.find(({ id }) => id === checklistId);
-        if (checklist) checklist.tasks = updateTasks(checklist.tasks);
+        if (checklist) updateDraft(checklist);
       }),
     ].map((update) => dispatch(update));
 
@@ -45,7 +46,10 @@ export function setTaskDone(
   const changes = { done: isDone, doneAt: isDone ? Date.now() : null };
   return applyOptimisticUpdate({
     checklistId,
-    updateTasks: (tasks) => tasks.map((task) => (task.id === taskId ? { ...task, ...changes } : task)),
+    updateDraft({ tasks }) {
+      const task = tasks.find(({ id }) => id === taskId);
+      if (task) Object.assign(task, changes);
+    },
     mutation: taskApi.endpoints.setTaskDone.initiate({ checklistId, taskId, isDone }),
   });
 }
@@ -57,7 +61,9 @@ export function moveTask(
 ): Mutation<void> {
   return applyOptimisticUpdate({
     checklistId,
-    updateTasks: (tasks) => moveItem(tasks, fromIndex, toIndex),
+    updateDraft(checklist) {
+      checklist.tasks = moveItem(checklist.tasks, fromIndex, toIndex);
+    },
     mutation: taskApi.endpoints.moveTask.initiate({ checklistId, taskId, toIndex }),
   });
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { ChecklistRow } from '@/components/checklists/ChecklistRow';
 import { CompletionCard } from '@/components/checklists/CompletionCard';
 import { IconTile } from '@/components/ui/IconTile';
@@ -27,7 +27,12 @@ interface TodayContentProps extends TodayChecklists {
   records: PlanRecords;
 }
 
-export function TodayContent({ checklists, earlierCount, records }: TodayContentProps): ReactNode {
+/** Memoized, because each refetch renders the screen twice, even when its data is unchanged. */
+export const TodayContent = memo(function TodayContent({
+  checklists,
+  earlierCount,
+  records,
+}: TodayContentProps): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const { toggledTaskIds, lastToggledChecklistId, toggleTask } = useToggledTasks();
@@ -92,4 +97,4 @@ export function TodayContent({ checklists, earlierCount, records }: TodayContent
       <NewChecklistButton />
     </>
   );
-}
+});
