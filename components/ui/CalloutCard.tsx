@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.card,
   },
-  text: { flexGrow: 1, flexBasis: 130 },
+  text: { flexGrow: 1, flexBasis: '58%' },
 });

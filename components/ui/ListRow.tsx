@@ -52,19 +52,28 @@ export function ListRow({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {control}
+      {control ? <View style={styles.control}>{control}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    // A control that would leave the text less than this wraps under it.
+    flexBasis: '66%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  control: { paddingVertical: spacing.sm },
   text: { flex: 1, gap: 1 },
 });

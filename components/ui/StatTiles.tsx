@@ -6,7 +6,7 @@ import { radius, spacing } from '@/theme/layout';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export interface Stat {
+interface Stat {
   /** Undefined while loading. */
   value: string | undefined;
   label: string;

@@ -17,7 +17,7 @@ export function TabHeader({ title, actions, children }: TabHeaderProps): ReactNo
         <Text role="heading" variant="title" style={styles.title}>
           {title}
         </Text>
-        {actions}
+        <View style={styles.actions}>{actions}</View>
       </View>
       {children}
     </View>
@@ -33,5 +33,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, maxWidth: '100%' },
   title: { flexGrow: 1 },
 });

@@ -34,9 +34,10 @@ async function saveVariant(
   colorScheme: 'light' | 'dark',
   size: typeof regularSize,
 ) {
-  await page.setViewportSize(size);
   await waitUntilIdle(page);
   await page.emulateMedia({ colorScheme });
+  await waitUntilIdle(page);
+  await page.setViewportSize(size);
   await waitUntilIdle(page);
   await page.screenshot({
     path: `screenshots/${fileName}.png`,

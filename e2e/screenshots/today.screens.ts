@@ -33,13 +33,13 @@ test('Today, a checklist, focus mode and the summary', async ({ page }) => {
 
   await getButton(page, /^Start Put/).click();
   await completeFocusTask(page);
-  await getHeading(page, 'Wipe the counter').waitFor();
+  await getHeading(page, 'Hang up the tea towel').waitFor();
   await page.clock.setSystemTime(Date.now() + 45_000);
   await captureScreen(page, 'focus');
   await page.clock.setSystemTime(Date.now() + 240_000);
   await captureScreen(page, 'focus-overtime');
   await completeFocusTask(page);
-  await getHeading(page, 'Hang up the tea towel').waitFor();
+  await getHeading(page, 'Wipe the counter').waitFor();
   await completeFocusTask(page);
   await getButton(page, 'Add an after photo').waitFor();
   await captureScreen(page, 'summary-no-photo');

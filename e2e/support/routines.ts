@@ -28,7 +28,7 @@ export async function saveRoutine(page: Page) {
   await expect(getButton(page, 'Save routine')).toBeHidden();
 }
 
-export async function setReminderTime(page: Page, time: string) {
+async function setReminderTime(page: Page, time: string) {
   await getButton(page, /^Reminder time/).click();
   await fillField(page, 'Time', time);
   await getButton(page, 'Set time').click();

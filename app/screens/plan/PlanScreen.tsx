@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { RoutineList } from '@/app/screens/routines/RoutineList';
 import { Button } from '@/components/ui/Button';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useToday } from '@/hooks/useToday';
@@ -68,7 +69,9 @@ export function PlanScreen({
       {segment === 'week' ? (
         <WeekPlan selectedDate={selectedDate} onSelectDate={selectDate} onAdd={() => setIsAdding(true)} />
       ) : (
-        <RoutineList />
+        <ScrollContent>
+          <RoutineList />
+        </ScrollContent>
       )}
 
       {isAdding && (

@@ -19,6 +19,8 @@ import { ScanLine } from './ScanLine';
 import { ScanRetryButton } from './ScanRetryButton';
 
 const PHOTO_HEIGHT_RATIO = 0.36;
+/** Leaves room for the explanation and a second button. */
+const FAILURE_PHOTO_HEIGHT_RATIO = 0.28;
 
 function describeProgress(scan: ScanWithRoom | null | undefined): FailureDescription {
   if (!scan) return { title: 'Looking at your room' };
@@ -37,6 +39,7 @@ export function ScanProgressScreen({ navigation, route }: StackScreenProps<'Scan
   const result = useAppSelector((state) => state.scanRequests[scanId]?.result);
   const failure = result?.ok === false ? result.failure : null;
   const { title, message } = failure ? describeFailure(failure) : describeProgress(scan);
+  const photoHeight = height * (failure ? FAILURE_PHOTO_HEIGHT_RATIO : PHOTO_HEIGHT_RATIO);
   useAnnouncement(title);
 
   useFocusEffect(
@@ -58,13 +61,13 @@ export function ScanProgressScreen({ navigation, route }: StackScreenProps<'Scan
 
   return (
     <Screen variant="navy" footer={footer}>
-      <StoredPhoto fileName={scan?.photoUri} style={[styles.photo, { height: height * PHOTO_HEIGHT_RATIO }]}>
-        {!failure && <ScanLine travelDistance={height * PHOTO_HEIGHT_RATIO} />}
+      <StoredPhoto fileName={scan?.photoUri} style={[styles.photo, { height: photoHeight }]}>
+        {!failure && <ScanLine travelDistance={photoHeight} />}
       </StoredPhoto>
       <Text variant="label" color="onHeaderLink" isCentered>
         {scan?.roomName}
       </Text>
-      <Text role="heading" variant="title" color="onHeader" isCentered>
+      <Text role="heading" variant={failure ? 'subtitle' : 'title'} color="onHeader" isCentered>
         {title}
       </Text>
       <Text color="onHeaderMuted" isCentered>
