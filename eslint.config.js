@@ -1,7 +1,7 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
-/** A directory may import from its own layer's later siblings only, so imports run one way. */
+/** A layer may import only from the layers after it. */
 const layers = ['app', 'components', 'hooks', 'context', 'store', 'storage', 'services', 'domain', 'types'];
 const testFiles = ['**/*.test.{ts,tsx}', 'testing/**', 'e2e/**'];
 
@@ -50,6 +50,15 @@ module.exports = defineConfig([
         { considerDefaultExhaustiveForUnions: true },
       ],
       'no-empty': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'never',
+        },
+      ],
     },
   },
   {

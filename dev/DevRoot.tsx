@@ -1,6 +1,6 @@
+import { App } from '@/app/App';
 import { Fragment, use, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { App } from '@/app/App';
 import type { DevServices } from './createDevServices';
 import { DevMenuButton } from './menu/DevMenuButton';
 

@@ -1,8 +1,8 @@
-import Constants from 'expo-constants';
 import { AI_SCENARIO_HEADER } from '@/server/dev/fakeModel/scenarios';
 import { createHttpClient } from '@/services/api/httpClient';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import type { Services } from '@/services/services';
+import Constants from 'expo-constants';
 import { createDevControls, type DevControls } from './devControls';
 import { addCameraControl } from './fakes/addCameraControl';
 import { addDatabaseControl } from './fakes/addDatabaseControl';

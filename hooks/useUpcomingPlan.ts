@@ -1,7 +1,7 @@
 import { getReminderRange } from '@/domain/routines/reminders';
-import { useToday } from './useToday';
 import { useGetPlanRecordsQuery } from '@/store/plan/planEndpoints';
 import type { PlanRecords } from '@/types/plan';
+import { useToday } from './useToday';
 
 interface UpcomingPlanQuery {
   data?: PlanRecords;

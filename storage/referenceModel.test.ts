@@ -1,14 +1,14 @@
 import fc from 'fast-check';
-import { getChecklist } from './checklistQueries';
-import { getTotalPoints } from './points';
-import { startRoutine } from './routines';
-import { initializeDatabase } from './database';
-import { addTask, deleteTask, moveTask, restoreTask, setTaskDone } from './tasks';
 import { ChecklistModel } from '@/testing/checklistModel';
 import { buildTask } from '@/testing/checklists';
 import { createTestConnection } from '@/testing/database';
 import { insertRoutine } from '@/testing/routines';
 import { now } from '@/testing/time';
+import { getChecklist } from './checklistQueries';
+import { initializeDatabase } from './database';
+import { getTotalPoints } from './points';
+import { startRoutine } from './routines';
+import { addTask, deleteTask, moveTask, restoreTask, setTaskDone } from './tasks';
 
 const ROUTINE_BONUS_POINTS = 30;
 

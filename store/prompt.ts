@@ -3,7 +3,7 @@ import { clearSession } from './session/sessionSlice';
 import type { AppThunk } from './types';
 
 /** A question that a thunk asks the user before it can continue. */
-export type PromptKind = 'aiConsent' | 'signIn';
+type PromptKind = 'aiConsent' | 'signIn';
 
 interface PromptState {
   activeKind: PromptKind | null;

@@ -1,4 +1,5 @@
 import { readAllRecords } from '@/storage/backup';
+import { createPendingScan } from '@/storage/scans';
 import { buildBackup } from '@/testing/backup';
 import { buildTask, insertChecklist } from '@/testing/checklists';
 import { insertScannedRoom } from '@/testing/rooms';
@@ -6,7 +7,6 @@ import { buildRoutine, insertRoutine, listOccurrences } from '@/testing/routines
 import { createTestAccount } from '@/testing/services';
 import { launchStore } from '@/testing/store';
 import { now } from '@/testing/time';
-import { createPendingScan } from '@/storage/scans';
 import { restoreBackup } from './backup/restoreBackup';
 import { databaseApi } from './databaseApi';
 import './checklists/checklistEndpoints';

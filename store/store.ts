@@ -5,7 +5,7 @@ import { databaseApi } from './databaseApi';
 import { rootReducer } from './rootReducer';
 import type { AppDispatch, RootState, ThunkExtra } from './types';
 
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createAppStore(services: Services): AppStore {
   const extraArgument: ThunkExtra = { services, ...createAccountStorageManager(services) };

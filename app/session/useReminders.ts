@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useOpenRoutine } from '@/hooks/useOpenRoutine';
-import { useUpcomingPlan } from '@/hooks/useUpcomingPlan';
 import { useServices } from '@/context/ServicesContext';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
+import { useOpenRoutine } from '@/hooks/useOpenRoutine';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useUpcomingPlan } from '@/hooks/useUpcomingPlan';
 import type { TapListener } from '@/services/device/notifier';
 import { useGetNotificationPermissionQuery } from '@/store/reminders/permission';
 import { rebuildReminders } from '@/store/reminders/rebuildReminders';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
-import type { Routine } from '@/types/routine';
 import { useOpenRoutine } from '@/hooks/useOpenRoutine';
+import type { Routine } from '@/types/routine';
 
 interface StartRoutineButtonProps {
   routine: Routine;

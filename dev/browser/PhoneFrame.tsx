@@ -1,7 +1,7 @@
+import { createStylesHook } from '@/theme/createStylesHook';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook } from '@/theme/createStylesHook';
 
 const MIN_FRAMED_WINDOW_WIDTH = 600;
 const phoneInsets = { top: 47, bottom: 34, left: 0, right: 0 };

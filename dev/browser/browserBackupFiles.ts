@@ -1,5 +1,5 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import type { BackupFiles } from '@/services/device/backupFiles';
+import { getDocumentAsync } from 'expo-document-picker';
 
 /** Downloads a backup in place of the share sheet. */
 export const browserBackupFiles: BackupFiles = {

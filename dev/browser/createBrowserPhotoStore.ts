@@ -1,5 +1,5 @@
-import { createFakePhotoStore } from '@/dev/fakes/createFakePhotoStore';
 import type { PhotoStore } from '@/services/device/photoStore';
+import { createFakePhotoStore } from '@/dev/fakes/createFakePhotoStore';
 
 async function readAsBase64(uri: string): Promise<string> {
   const bytes = new Uint8Array(await (await fetch(uri)).arrayBuffer());

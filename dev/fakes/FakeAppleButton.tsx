@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { SignInButtonProps } from '@/services/device/platformAuth';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { radius, size, spacing } from '@/theme/layout';
+import type { ReactNode } from 'react';
 
 export function FakeAppleButton({ onPress }: SignInButtonProps): ReactNode {
   const styles = useStyles();

@@ -1,14 +1,14 @@
-import type { ReactNode } from 'react';
 import { NameSheet } from '@/components/forms/NameSheet';
 import { createLineSchema } from '@/domain/formSchemas';
 import type { TimePickerProps } from '@/services/device/TimePicker';
+import type { ReactNode } from 'react';
 
 const timeSchema = createLineSchema('HH:mm'.length).matches(
   /^([01]\d|2[0-3]):[0-5]\d$/,
   'Use a time such as 18:30.',
 );
 
-export interface FakeTimeDialogProps extends Pick<TimePickerProps, 'label' | 'value' | 'onChange'> {
+interface FakeTimeDialogProps extends Pick<TimePickerProps, 'label' | 'value' | 'onChange'> {
   onClose: () => void;
 }
 

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
 import type { TimePickerProps } from '@/services/device/TimePicker';
+import { useState, type ReactNode } from 'react';
 import { FakeTimeDialog } from './FakeTimeDialog';
 
 /** Stands in for Android's picker: a button that opens a dialog. */

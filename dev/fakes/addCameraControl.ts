@@ -1,6 +1,6 @@
-import type { DevControls } from '@/dev/devControls';
 import { createFailure } from '@/domain/result';
 import type { PhotoPicker } from '@/services/device/photoPicker';
+import type { DevControls } from '@/dev/devControls';
 
 /** Wraps `photoPicker` so that `controls.camera` can deny the permission. */
 export function addCameraControl(photoPicker: PhotoPicker, controls: DevControls): PhotoPicker {

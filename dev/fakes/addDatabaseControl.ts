@@ -1,5 +1,5 @@
-import type { DevControls } from '@/dev/devControls';
 import type { DatabaseFiles } from '@/services/device/databaseFiles';
+import type { DevControls } from '@/dev/devControls';
 
 const STALL_POLL_INTERVAL_MS = 100;
 

@@ -1,5 +1,5 @@
-import type { DevControls } from '@/dev/devControls';
 import type { Services } from '@/services/services';
+import type { DevControls } from '@/dev/devControls';
 import { createFakeNotifier } from './createFakeNotifier';
 import { createFakePlatformAuth } from './createFakePlatformAuth';
 import { createFakeShareSheet } from './createFakeShareSheet';

@@ -1,7 +1,7 @@
-import { format } from 'date-fns/format';
-import type { DevControls } from '@/dev/devControls';
 import type { Notifier, PermissionStatus, TapListener } from '@/services/device/notifier';
 import type { Reminder } from '@/types/plan';
+import { format } from 'date-fns/format';
+import type { DevControls } from '@/dev/devControls';
 
 interface FakeNotifier extends Notifier {
   /** Simulates a tap. With no listener yet, it is the tap that launches the app. */

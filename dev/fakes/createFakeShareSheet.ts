@@ -1,5 +1,5 @@
-import type { DevControls } from '@/dev/devControls';
 import type { ShareSheet } from '@/services/device/shareSheet';
+import type { DevControls } from '@/dev/devControls';
 
 export function createFakeShareSheet({ sharedTexts }: DevControls): ShareSheet {
   return { shareText: (message) => void sharedTexts.push(message) };

@@ -1,5 +1,5 @@
-import type { DevControls } from '@/dev/devControls';
 import type { SystemApps } from '@/services/device/systemApps';
+import type { DevControls } from '@/dev/devControls';
 
 export function createFakeSystemApps({ systemCalls }: DevControls): SystemApps {
   return {

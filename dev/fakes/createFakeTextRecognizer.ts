@@ -1,5 +1,5 @@
-import type { DevControls } from '@/dev/devControls';
 import type { TextRecognizer } from '@/services/device/textRecognizer';
+import type { DevControls } from '@/dev/devControls';
 
 const textByLabel: Record<DevControls['label'], string> = {
   bleach:

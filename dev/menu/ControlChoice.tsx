@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useState, type ReactNode } from 'react';
 import type { DevControls } from '@/dev/devControls';
 
 interface ControlChoiceProps<Name extends keyof DevControls> {

@@ -1,14 +1,14 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import type { DevServices } from '@/dev/createDevServices';
-import { DATABASE_MODES, PERMISSION_MODES, SAMPLE_LABELS } from '@/dev/devControls';
 import { AI_SCENARIOS } from '@/server/dev/fakeModel/scenarios';
 import { testLogin } from '@/server/dev/testLogin';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { spacing } from '@/theme/layout';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import type { DevServices } from '@/dev/createDevServices';
+import { DATABASE_MODES, PERMISSION_MODES, SAMPLE_LABELS } from '@/dev/devControls';
 import { ControlChoice } from './ControlChoice';
 import { RecordedList } from './RecordedList';
 import { SampleDataButton } from './SampleDataButton';

@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStylesHook } from '@/theme/createStylesHook';
+import { useState, type ReactNode } from 'react';
+import { Modal } from 'react-native';
 import { DevMenu, type DevMenuProps } from './DevMenu';
 
 /** A narrow tab at the edge of the window, inside the app's screen margin. */

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 export function RecordedList({ title, entries }: { title: string; entries: string[] }): ReactNode {
   return (

@@ -1,8 +1,8 @@
-import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
-import { loadSampleData } from '@/dev/sampleData/loadSampleData';
 import type { Services } from '@/services/services';
 import { readStoredSession } from '@/store/session/storedSession';
+import { useEffect, useState, type ReactNode } from 'react';
+import { loadSampleData } from '@/dev/sampleData/loadSampleData';
 
 export function SampleDataButton({ services }: { services: Services }): ReactNode {
   const [userId, setUserId] = useState<string>();

@@ -1,8 +1,8 @@
-import { reloadAppAsync } from 'expo';
-import { Asset } from 'expo-asset';
 import type { Services } from '@/services/services';
 import { replaceAllRecords } from '@/storage/backup';
 import { initializeDatabase } from '@/storage/database';
+import { reloadAppAsync } from 'expo';
+import { Asset } from 'expo-asset';
 import { DATA_SIZES } from './dataSizes';
 import { generateRecords } from './generateRecords';
 import bathroomPhoto from './photos/bathroom.png';

@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
+import { testLogin } from '@/server/dev/testLogin';
 import { concurrently } from 'concurrently';
 import { DEV_API_PORT, DEV_BUNDLER_PORT } from '@/dev/ports';
-import { testLogin } from '@/server/dev/testLogin';
 import { offlineExpoEnvironment } from './offlineExpoEnvironment';
 
 function getLanAddress(): string {

@@ -1,7 +1,7 @@
 import type { Timestamp } from '@/types/calendar';
 
 /** Holds timestamps instead of a count, so that it stays right while the app is in the background. */
-export interface FocusTimer {
+interface FocusTimer {
   startedAt: Timestamp;
   pausedAt: Timestamp | null;
 }

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-
 import { assessLabel } from './assessLabel';
 import { getHouseholdNotes } from './householdNotes';
 

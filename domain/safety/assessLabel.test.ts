@@ -1,5 +1,4 @@
 import type { Rating } from '@/types/safety';
-
 import { assessLabel } from './assessLabel';
 
 function getRatings(labelText: string, productName?: string): [pet: Rating, child: Rating] {

@@ -1,5 +1,4 @@
 import type { FlaggedIngredient, LabelAssessment, LabelFinding, ProductLabel } from '@/types/safety';
-
 import type { IngredientFamily } from './ingredients/types';
 import { analyzeLabel } from './labels/analyzeLabel';
 import { checkListCompleteness } from './labels/checkListCompleteness';
@@ -8,7 +7,7 @@ import { findWarningStatements } from './labels/findWarningStatements';
 import { removeDuplicates } from './labels/removeDuplicates';
 import { getStrictestRating, isSafeForBoth, sortWorstFirst } from './ratings';
 
-/** A label can list dozens of these, so each family is one finding and doesn't bury the real hazards. */
+/** A label can list dozens of these, so each family is one finding instead of a flag per ingredient. */
 const SUMMARY_TITLES = new Map<IngredientFamily, string>([
   ['aromaChemical', 'Scent chemicals'],
   ['additive', 'Other additives'],

@@ -1,5 +1,4 @@
 import type { Occupant } from '@/types/safety';
-
 import { getHouseholdNotes } from './householdNotes';
 
 it.each<[Occupant, string, string]>([

@@ -1,12 +1,11 @@
 import type { Occupant, ProductLabel } from '@/types/safety';
-
 import { OCCUPANT_NOTES } from './ingredients/occupantNotes';
 import type { LabelIngredient } from './labels/collectIngredients';
 import { listLabelIngredients } from './labels/listLabelIngredients';
 
 const MAX_NOTE_COUNT = 2;
 
-export interface HouseholdNotes {
+interface HouseholdNotes {
   occupant: Occupant;
   notes: string[];
 }

@@ -1,7 +1,5 @@
 import fc from 'fast-check';
-
 import type { LabelAssessment, Rating } from '@/types/safety';
-
 import { assessLabel } from './assessLabel';
 import { mergeAssessments, type ModelAnswer } from './mergeAssessments';
 

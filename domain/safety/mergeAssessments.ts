@@ -1,6 +1,5 @@
 import { normalizeLine } from '@/domain/text';
 import type { FlaggedIngredient, LabelAssessment, Rating, SafetyReport } from '@/types/safety';
-
 import { removeDuplicates } from './labels/removeDuplicates';
 import { CAUTION_FOR_BOTH, getStrictestRating, isSafeForBoth, sortWorstFirst } from './ratings';
 

@@ -13,7 +13,7 @@ const maxSidePixelsByPurpose: Record<PhotoRequest['purpose'], number> = {
   label: 2560,
 };
 
-export interface InterruptedCapture {
+interface InterruptedCapture {
   request: PhotoRequest;
   photoUri?: string;
 }

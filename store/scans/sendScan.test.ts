@@ -3,9 +3,9 @@ import { getChecklist } from '@/storage/checklistQueries';
 import { getScan } from '@/storage/scans';
 import { checklists } from '@/storage/schema';
 import { signOut, startSession } from '@/store/session/sessionLifecycle';
-import { suspendMethod } from '@/testing/suspendMethod';
 import { createTestAccount } from '@/testing/services';
 import { createSignedInStore } from '@/testing/store';
+import { suspendMethod } from '@/testing/suspendMethod';
 import { createScan } from './scanRecords';
 import { sendScan } from './sendScan';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { FormSheet } from '@/components/forms/FormSheet';
-import { ChoiceField } from '@/components/ui/ChoiceField';
 import { DateField } from '@/components/plan/DateField';
 import { Button } from '@/components/ui/Button';
+import { ChoiceField } from '@/components/ui/ChoiceField';
 import { Text } from '@/components/ui/Text';
 import { describeDay } from '@/domain/calendar/describeDate';
 import { addDaysToDate } from '@/domain/calendar/isoDate';

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { RemindersOffBanner } from '@/app/screens/reminders/RemindersOffBanner';
-import { useUpcomingPlan } from '@/hooks/useUpcomingPlan';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,6 +7,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { findRunChecklist } from '@/domain/routines/occurrences';
 import { useToday } from '@/hooks/useToday';
+import { useUpcomingPlan } from '@/hooks/useUpcomingPlan';
 import { ReadyMadeRoutines } from './ReadyMadeRoutines';
 import { RoutineRow } from './RoutineRow';
 

@@ -1,4 +1,3 @@
-import type { DevControls } from '@/dev/devControls';
 import { createFailure, createSuccess } from '@/domain/result';
 import { buildProductCheckOutput } from '@/server/dev/fakeModel/productCheckOutput';
 import { buildRecipeOutput } from '@/server/dev/fakeModel/recipeOutput';
@@ -7,6 +6,7 @@ import type { AiScenario } from '@/server/dev/fakeModel/scenarios';
 import type { AiApi } from '@/services/api/aiApi';
 import type { RequestContext } from '@/services/api/httpClient';
 import type { Result } from '@/types/result';
+import type { DevControls } from '@/dev/devControls';
 
 export function createFakeAiApi(controls: DevControls, isTokenValid: (token: string) => boolean): AiApi {
   function createMethod<Body, Output>(buildOutput: (body: Body, scenario: AiScenario) => Output) {

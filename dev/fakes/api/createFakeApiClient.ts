@@ -1,5 +1,5 @@
-import type { DevControls } from '@/dev/devControls';
 import type { ApiClient } from '@/services/api/apiClient';
+import type { DevControls } from '@/dev/devControls';
 import { createFakeAccountApi, type FakeAccountApi } from './createFakeAccountApi';
 import { createFakeAiApi } from './createFakeAiApi';
 

@@ -1,5 +1,4 @@
 import { AVOID_FOR_BOTH, CAUTION_FOR_BOTH } from '@/domain/safety/ratings';
-
 import { SOURCES } from './sources';
 import type { IngredientGroup } from './types';
 

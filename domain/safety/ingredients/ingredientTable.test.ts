@@ -1,7 +1,6 @@
 import { CAS_NUMBER } from '@/domain/safety/labels/cleanLabelText';
 import { findIngredientMentions } from '@/domain/safety/labels/findIngredientMentions';
 import { tokenizeLabel } from '@/domain/safety/labels/tokenizeLabel';
-
 import { INGREDIENT_TABLE } from './ingredientTable';
 
 const rows = INGREDIENT_TABLE.flatMap((group) => group.rows).map((row) => row.split('|'));

@@ -1,6 +1,5 @@
 import type { ProductType } from '@/domain/safety/labels/productTypes';
 import type { Occupant } from '@/types/safety';
-
 import { SOURCES } from './sources';
 import type { IngredientFamily } from './types';
 

@@ -1,12 +1,11 @@
 import type { ProductLabel } from '@/types/safety';
-
 import { collectIngredients, type LabelIngredient } from './collectIngredients';
 import { findStatedProductTypes, selectProductTypeRule } from './detectProductType';
 import { parseLabelText, type ParsedText } from './parseLabelText';
 import type { ProductTypeRule } from './productTypes';
 import { tokenizeLabel } from './tokenizeLabel';
 
-export interface LabelAnalysis {
+interface LabelAnalysis {
   parsedText: ParsedText;
   ingredients: LabelIngredient[];
   productTypeRule: ProductTypeRule | null;

@@ -1,6 +1,5 @@
 import { isSafeForBoth } from '@/domain/safety/ratings';
 import type { LabelFinding } from '@/types/safety';
-
 import { getPrintedName } from './getPrintedName';
 import type { IngredientList, ParsedText } from './parseLabelText';
 import { findStatedPercent, hasPercentageBands } from './percentages';

@@ -1,5 +1,4 @@
 import type { Hazard, IngredientFamily } from '@/domain/safety/ingredients/types';
-
 import { findIngredientMentions } from './findIngredientMentions';
 import {
   findListOccurrences,

@@ -1,7 +1,6 @@
 import { INGREDIENT_TABLE } from '@/domain/safety/ingredients/ingredientTable';
 import type { IngredientEntry, IngredientFamily } from '@/domain/safety/ingredients/types';
 import { isSafeForBoth } from '@/domain/safety/ratings';
-
 import { createPhraseMatcher, type PhraseMatch, type PhraseRow } from './createPhraseMatcher';
 import { removeNegatedMatches } from './removeNegatedMatches';
 import type { TokenizedText } from './tokenizeLabel';

@@ -1,6 +1,5 @@
 import type { IngredientEntry } from '@/domain/safety/ingredients/types';
 import { isSafeForBoth } from '@/domain/safety/ratings';
-
 import { getPhraseKeys } from './createPhraseMatcher';
 import { getIngredientRows } from './findIngredientMentions';
 import type { Token } from './tokenizeLabel';

@@ -1,6 +1,5 @@
 import type { IngredientEntry, IngredientFamily } from '@/domain/safety/ingredients/types';
 import { isSafeForBoth } from '@/domain/safety/ratings';
-
 import type { IngredientMention } from './findIngredientMentions';
 import { getPrintedName } from './getPrintedName';
 import type { IngredientList } from './parseLabelText';

@@ -1,5 +1,4 @@
 import type { LabelFinding } from '@/types/safety';
-
 import { createPhraseMatcher } from './createPhraseMatcher';
 import type { TextRange, TokenizedText } from './tokenizeLabel';
 import { WARNING_STATEMENTS, type WarningStatement } from './warningStatements';

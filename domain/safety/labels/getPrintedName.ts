@@ -1,5 +1,4 @@
 import { normalizeLine } from '@/domain/text';
-
 import { CAS_NUMBER } from './cleanLabelText';
 import type { TextRange } from './tokenizeLabel';
 

@@ -1,10 +1,9 @@
 import type { ProductLabel } from '@/types/safety';
-
 import { analyzeLabel } from './analyzeLabel';
 import type { LabelIngredient } from './collectIngredients';
 import type { ProductType } from './productTypes';
 
-export interface LabelContents {
+interface LabelContents {
   ingredients: LabelIngredient[];
   productType: ProductType | null;
 }

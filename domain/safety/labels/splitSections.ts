@@ -4,7 +4,7 @@ import type { Token, TokenizedText } from './tokenizeLabel';
 /** What a section's first words announce. An 'unmarked' section may or may not list ingredients. */
 export type SectionKind = 'fullList' | 'containsList' | 'partialList' | 'prose' | 'unmarked';
 
-export interface Section {
+interface Section {
   kind: SectionKind;
   /** Excludes a list's heading. */
   tokens: Token[];
