@@ -1,26 +1,22 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ChecklistLoader } from '@/components/checklists/ChecklistLoader';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useServices } from '@/context/ServicesContext';
 import { getFocusTasks } from '@/domain/checklists/today';
 import { useAppDispatch } from '@/hooks/useStore';
-import { useToggleTask } from '@/hooks/useToggleTask';
 import { useGetChecklistQuery } from '@/store/checklists/checklistEndpoints';
 import { moveTask } from '@/store/checklists/optimisticUpdates';
 import type { Task } from '@/types/checklist';
 import type { StackScreenProps } from '@/types/navigation';
 import { FocusHeader } from './FocusHeader';
 import { FocusTask } from './FocusTask';
-
-/** The next task's Done button replaces the previous one, so a double tap would complete both. */
-const DOUBLE_TAP_INTERVAL_MS = 400;
+import { useCompleteTask } from './useCompleteTask';
 
 export function FocusScreen({ navigation, route }: StackScreenProps<'Focus'>): ReactNode {
   const { checklistId } = route.params;
   const { wakeLock } = useServices();
   const dispatch = useAppDispatch();
-  const toggleTask = useToggleTask();
-  const lastDoneTimeRef = useRef(-Infinity);
+  const completeTask = useCompleteTask();
   const [postponedTaskIds, setPostponedTaskIds] = useState<string[]>([]);
   const completedAt = useGetChecklistQuery(checklistId).currentData?.completedAt;
 
@@ -28,12 +24,6 @@ export function FocusScreen({ navigation, route }: StackScreenProps<'Focus'>): R
   useEffect(() => {
     if (completedAt) navigation.replace('Summary', { checklistId });
   }, [navigation, checklistId, completedAt]);
-
-  function completeTask(task: Task): void {
-    if (performance.now() - lastDoneTimeRef.current < DOUBLE_TAP_INTERVAL_MS) return;
-    lastDoneTimeRef.current = performance.now();
-    void toggleTask(task);
-  }
 
   function postponeTask(task: Task, tasks: Task[]): void {
     setPostponedTaskIds([...postponedTaskIds, task.id]);

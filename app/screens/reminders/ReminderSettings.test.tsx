@@ -19,7 +19,8 @@ describe('the reminders-off banner on Routines', () => {
   it('disappears when the user returns from Settings with permission', async () => {
     const { services } = await renderSignedInApp();
     services.controls.notifications = 'denied';
-    await pressButton(/^Start a routine/);
+    await selectTab('Plan');
+    await selectTab('Routines');
     await pressButton('Open Settings');
 
     services.controls.notifications = 'allowed';
@@ -31,14 +32,16 @@ describe('the reminders-off banner on Routines', () => {
   it('is absent before the prompt while no routine has a reminder', async () => {
     await renderAppWithRoutine({ reminderTime: null }, { services: createServicesBeforePrompt() });
 
-    await pressButton(/^Start a routine/);
+    await selectTab('Plan');
+    await selectTab('Routines');
 
     expect(screen.queryByText('Reminders are off')).not.toBeOnTheScreen();
   });
 
   it('disappears when its prompt grants permission', async () => {
     await renderAppWithRoutine({ reminderTime: '18:00' }, { services: createServicesBeforePrompt() });
-    await pressButton(/^Start a routine/);
+    await selectTab('Plan');
+    await selectTab('Routines');
 
     await pressButton('Turn on reminders');
 
@@ -50,7 +53,8 @@ describe('the reminders-off banner on Routines', () => {
       { reminderTime: '18:00' },
       { settings: { remindersOn: false } },
     );
-    await pressButton(/^Start a routine/);
+    await selectTab('Plan');
+    await selectTab('Routines');
 
     await pressButton('Turn on reminders');
 
