@@ -1,5 +1,11 @@
-import { generateText, NoObjectGeneratedError, NoOutputGeneratedError, Output, type UserContent } from 'ai';
-import type { z } from 'zod';
+import {
+  generateText,
+  NoObjectGeneratedError,
+  NoOutputGeneratedError,
+  Output,
+  type Schema,
+  type UserContent,
+} from 'ai';
 import type { Dependencies } from '../dependencies.ts';
 import { ApiError } from '../errors.ts';
 import type { JpegBase64 } from './roomScan/contract.ts';
@@ -18,7 +24,8 @@ export interface ModelRequest<Result> {
    * a URL; the branded type admits validated base64 only.
    */
   jpegBase64?: JpegBase64;
-  outputSchema: z.ZodType<Result>;
+  /** Create it once with `zodSchema`, which then caches the conversion to JSON Schema. */
+  outputSchema: Schema<Result>;
 }
 
 function buildUserContent({ input, jpegBase64 }: ModelRequest<unknown>): UserContent {

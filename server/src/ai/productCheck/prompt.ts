@@ -1,3 +1,4 @@
+import { zodSchema } from 'ai';
 import type { ModelRequest } from '../generateOutput.ts';
 import { productCheckResultSchema, type ProductCheckRequest, type ProductCheckResult } from './contract.ts';
 
@@ -24,6 +25,8 @@ tips: two to four practical steps for using and storing this product, each start
 
 Write in plain, calm English, whatever the label's language.`;
 
+const outputSchema = zodSchema(productCheckResultSchema);
+
 export function buildProductCheckPrompt(input: ProductCheckRequest): ModelRequest<ProductCheckResult> {
-  return { name: 'product_check', instructions, input, outputSchema: productCheckResultSchema };
+  return { name: 'product_check', instructions, input, outputSchema };
 }
