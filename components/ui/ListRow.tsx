@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     // A control that would leave the text less than this wraps under it.
-    flexBasis: '66%',
+    flexBasis: '67.5%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

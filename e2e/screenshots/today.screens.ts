@@ -16,6 +16,7 @@ import { captureScreen, test } from './capture';
 const LONG_TASK_TITLE = 'Take everything off the top of the wardrobe and sort it into keep and give away';
 
 test('Today, a checklist, focus mode and the summary', async ({ page }) => {
+  await page.clock.install();
   await signUp(page);
   await captureScreen(page, 'today-empty');
   await submitScan(page);
