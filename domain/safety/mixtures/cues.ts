@@ -47,6 +47,11 @@ export const CUE_DEFINITIONS = [
   { cue: 'wash', phrases: 'wash, clean, pre-clean, scrub, wipe, mop, soak, rub' },
   { cue: 'use', phrases: 'use, try, substitute, swap in, choose, include' },
   { cue: 'benefit', phrases: 'helps, kills, removes, gets rid of, eliminates, tackles, lifts, whitens' },
+  {
+    // What a cleaner removes or prevents.
+    cue: 'soil',
+    phrases: 'mould, mold, mildew, germ, bacteria, odour, odor, streak',
+  },
   { cue: 'rinse', phrases: 'rinse, rinsed, after rinsing' },
   { cue: 'allIngredients', phrases: 'both, the two, them, everything, ingredients' },
   { cue: 'beforehand', phrases: 'first, before, beforehand' },

@@ -41,6 +41,8 @@ it.each([
   'Marks that don’t shift need bleach.',
   'Keep pets out while the bleach works.',
   'Keep some bleach in the mixture.',
+  'Avoid the mould coming back with a splash of bleach.',
+  'If you have no lemon bleach will do.',
 ])('reads "%s" as advice to use bleach', (text) => {
   expect(listAdvisedTexts(text)).toContain('bleach');
 });

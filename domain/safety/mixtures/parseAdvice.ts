@@ -11,6 +11,12 @@ export interface Sentence {
 /** Covers "without any harsh chemicals like bleach". */
 const MAX_EXCLUDED_WORD_COUNT = 5;
 
+/** Matches "avoid the mould with bleach", which says how to prevent something and prohibits nothing. */
+function isPrevention(clause: Term[], index: number): boolean {
+  const objectTerms = clause.slice(index + 1, index + 3);
+  return !!clause[index]?.text.startsWith('avoid') && hasCue(objectTerms, 'soil');
+}
+
 /** Returns the index after a prohibition's scope: the rest of the clause, or of its parentheses. */
 function findProhibitionEnd(clause: Term[], startIndex: number): number {
   let depth = 0;
@@ -36,7 +42,9 @@ function findExclusionEnd(clause: Term[], startIndex: number): number {
   for (let index = startIndex; index < clause.length; index += 1) {
     const term = clause[index];
     if (!term?.substance) wordCount += 1;
+    const startsNewPhrase = index > startIndex && !!term?.substance && !!clause[index - 1]?.substance;
     const isBoundary =
+      startsNewPhrase ||
       isInstructionVerb(term) ||
       isCue(term, 'preposition', 'amountLimit', 'prohibition', 'seal') ||
       term?.text === ')' ||
@@ -50,7 +58,7 @@ function removeNegatedTerms(clause: Term[]): Term[] {
   const terms: Term[] = [];
   let scopeEnd = 0;
   clause.forEach((term, index) => {
-    if (index < scopeEnd) return;
+    if (index < scopeEnd || isPrevention(clause, index)) return;
     if (term.cue === 'prohibition') scopeEnd = findProhibitionEnd(clause, index + 1);
     else if (term.cue === 'exclusion') scopeEnd = findExclusionEnd(clause, index + 1);
     else if (!isCue(clause[index + 1], 'absence')) terms.push(term);
