@@ -28,7 +28,7 @@ function createDatabaseQueue(connection: SqlConnection): DatabaseQueue {
   let queueTail: Promise<unknown> = Promise.resolve();
   let requestedTransactionCount = 0;
 
-  function enqueue<Value>(job: () => Promise<Value>): Promise<Value> {
+  function enqueueJob<Value>(job: () => Promise<Value>): Promise<Value> {
     const result = queueTail.then(job);
     queueTail = Promise.allSettled([result]);
     return result;
@@ -36,17 +36,17 @@ function createDatabaseQueue(connection: SqlConnection): DatabaseQueue {
 
   async function runQuery<Value>(operation: Operation<Value>): Promise<Value> {
     const initialTransactionCount = requestedTransactionCount;
-    const value = await enqueue(() => operation(database));
+    const value = await enqueueJob(() => operation(database));
     // A stale result would overwrite the optimistic update of a transaction that is still queued.
     return requestedTransactionCount === initialTransactionCount ? value : runQuery(operation);
   }
 
   function runTransaction<Value>(operation: Operation<Value>): Promise<Value> {
     requestedTransactionCount += 1;
-    return enqueue(() => runInTransaction(connection, () => operation(database)));
+    return enqueueJob(() => runInTransaction(connection, () => operation(database)));
   }
 
-  return { runQuery, runTransaction, close: () => enqueue(() => connection.close()) };
+  return { runQuery, runTransaction, close: () => enqueueJob(() => connection.close()) };
 }
 
 /** Migrates the database and takes ownership of `connection`, which is closed on failure. */

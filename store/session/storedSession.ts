@@ -6,7 +6,7 @@ import type { Session } from '@/types/session';
 const SESSION_KEY = 'session';
 
 const storedSessionSchema = zSession.extend({
-  method: z.enum(['password', 'apple', 'google']).default('password'),
+  method: z.enum(['password', 'apple', 'google']),
   deletionStage: z.enum(['started', 'dataErased']).optional(),
 });
 

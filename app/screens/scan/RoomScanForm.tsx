@@ -12,7 +12,7 @@ import { RoomField } from './RoomField';
 import { RoomPhotoField } from './RoomPhotoField';
 import { TimeBudgetField } from './TimeBudgetField';
 
-/** The room and time budget live in the settings, so they survive a restart behind the camera. */
+/** The room and time budget are stored in the settings, so they persist if the app restarts. */
 export function RoomScanForm({ initialPhotoUri }: { initialPhotoUri?: string }): ReactNode {
   const dispatch = useAppDispatch();
   const startScan = useStartScan();
