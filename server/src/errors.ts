@@ -6,6 +6,7 @@ const statusByErrorCode = {
   invalid_credentials: 401,
   invalid_session: 401,
   stale_session: 401,
+  different_account: 403,
   not_found: 404,
   email_taken: 409,
   payload_too_large: 413,

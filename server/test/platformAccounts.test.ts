@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { upsertPlatformUser } from '../src/auth/platform/platformUsers.ts';
 import { createResetCode } from '../src/auth/passwordReset/resetCodes.ts';
+import { sessions, users } from '../src/db/schema.ts';
 import { credentials } from './support/apiClient.ts';
 import { database, startTestServer } from './support/testServer.ts';
 
@@ -30,6 +31,57 @@ describe('platform account', () => {
     const { id } = await upsertPlatformUser(database, { ...identity, email: 'old@example.com' });
 
     expect(await upsertPlatformUser(database, { ...identity, email })).toEqual({ id, email: expectedEmail });
+  });
+});
+
+describe('platform sign-in with expectedUserId', () => {
+  async function startServerWithUser() {
+    const server = await startTestServer();
+    const { body } = await server.signInWithPlatform();
+    return { server, expectedUserId: body.user.id, token: body.token };
+  }
+
+  it('creates a session for that user', async () => {
+    const { server, expectedUserId } = await startServerWithUser();
+
+    const { body } = await server.signInWithPlatform({ expectedUserId });
+
+    expect((await server.getAccount(body.token)).body.user.id).toBe(expectedUserId);
+  });
+
+  it('answers different_account for another identity', async () => {
+    const { server, expectedUserId } = await startServerWithUser();
+
+    const response = await server.signInWithPlatform({ identityToken: 'fake:other', expectedUserId });
+
+    expect(response).toMatchObject({ status: 403, body: { code: 'different_account' } });
+  });
+
+  it('creates no account for an unknown identity', async () => {
+    const { server, expectedUserId } = await startServerWithUser();
+
+    await server.signInWithPlatform({ identityToken: 'fake:other', expectedUserId });
+
+    expect(await database.$count(users)).toBe(1);
+  });
+
+  it('creates no session for another existing account', async () => {
+    const { server, expectedUserId } = await startServerWithUser();
+    await server.signInWithPlatform({ identityToken: 'fake:other' });
+    const expectedSessionCount = await database.$count(sessions);
+
+    await server.signInWithPlatform({ identityToken: 'fake:other', expectedUserId });
+
+    expect(await database.$count(sessions)).toBe(expectedSessionCount);
+  });
+
+  it('does not create a deleted account again', async () => {
+    const { server, expectedUserId, token } = await startServerWithUser();
+    await server.deleteAccount(token);
+
+    await server.signInWithPlatform({ expectedUserId });
+
+    expect(await database.$count(users)).toBe(0);
   });
 });
 

@@ -1,12 +1,23 @@
 import axios, { AxiosError } from 'axios';
 import { createAccountApi } from './accountApi';
 
-it('maps a deletion that is refused with stale_session to staleSession', async () => {
-  const response = { status: 401, data: { code: 'stale_session', message: '' }, headers: {} };
+function createRejectingApi(status, code) {
+  const response = { status, data: { code, message: '' }, headers: {} };
   const adapter = (config) =>
-    Promise.reject(new AxiosError('Unauthorized', undefined, config, undefined, response));
+    Promise.reject(new AxiosError('Request failed', undefined, config, undefined, response));
+  return createAccountApi(axios.create({ adapter }));
+}
 
-  const { failure } = await createAccountApi(axios.create({ adapter })).deleteAccount({ token: 'abc' });
+it('maps a deletion that is refused with stale_session to staleSession', async () => {
+  const { failure } = await createRejectingApi(401, 'stale_session').deleteAccount({ token: 'abc' });
 
   expect(failure).toEqual({ kind: 'staleSession' });
+});
+
+it('maps a sign-in that is refused with different_account to differentAccount', async () => {
+  const accountApi = createRejectingApi(403, 'different_account');
+
+  const { failure } = await accountApi.signInWithPlatform({ provider: 'google', identityToken: 'abc' });
+
+  expect(failure).toEqual({ kind: 'differentAccount' });
 });

@@ -33,6 +33,8 @@ function toFailure(response: AxiosResponse | undefined): Failure {
       return { kind: 'invalidSession' };
     case 'stale_session':
       return { kind: 'staleSession' };
+    case 'different_account':
+      return { kind: 'differentAccount' };
     case 'invalid_model_output':
       return { kind: 'invalidOutput' };
     case 'rate_limited':

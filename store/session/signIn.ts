@@ -49,10 +49,10 @@ export function signInWithResetCode(body: PasswordResetConfirmRequest): AppThunk
 }
 
 export function signInWithPlatform(): AppThunk<Result<Session>> {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, getState, { services }) => {
     const credential = await services.platformAuth.requestCredential();
     if (!credential.ok) return credential;
-    const body = credential.value;
+    const body = { ...credential.value, expectedUserId: getState().session.current?.user.id };
     return dispatch(signIn(body.provider, (apiClient) => apiClient.signInWithPlatform(body)));
   };
 }

@@ -58,8 +58,11 @@ export function createFakeAccountApi(): FakeAccountApi {
       if (account?.password === password) return createSession(account.user);
       return rejectRequest('invalid_credentials', 'That e-mail or password isn’t right.');
     },
-    async signInWithPlatform({ identityToken }) {
+    async signInWithPlatform({ identityToken, expectedUserId }) {
       const account = accounts.get(identityToken) ?? { user: { id: createId(), email: null } };
+      if (expectedUserId && account.user.id !== expectedUserId) {
+        return createFailure({ kind: 'differentAccount' });
+      }
       accounts.set(identityToken, account);
       return createSession(account.user);
     },

@@ -20,6 +20,10 @@ const platformSignInRequestSchema = z
       .max(1024)
       .optional()
       .openapi({ description: 'From Apple; lets the server revoke the grant on account deletion' }),
+    expectedUserId: z.uuid().optional().openapi({
+      description:
+        'For re-authentication: any other identity gets different_account, and no account or session',
+    }),
   })
   .openapi('PlatformSignInRequest');
 

@@ -4,12 +4,15 @@ import { users } from '../../db/schema.ts';
 import { userColumns, type User } from '../users.ts';
 import type { Identity } from './identityVerifier.ts';
 
-export async function hasPlatformUser(database: Database, { provider, subject }: Identity): Promise<boolean> {
-  const userCount = await database.$count(
-    users,
-    and(eq(users.provider, provider), eq(users.providerSubject, subject)),
-  );
-  return userCount > 0;
+export async function findPlatformUserId(
+  database: Database,
+  { provider, subject }: Identity,
+): Promise<string | undefined> {
+  const [user] = await database
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.provider, provider), eq(users.providerSubject, subject)));
+  return user?.id;
 }
 
 /** Creates the account, or updates its e-mail address. An identity without one keeps the stored address. */

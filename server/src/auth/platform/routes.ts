@@ -1,11 +1,12 @@
 import type { OpenAPIHono } from '@hono/zod-openapi';
 import type { Dependencies } from '../../dependencies.ts';
+import { ApiError } from '../../errors.ts';
 import { getClientAddress } from '../../middleware/clientAddress.ts';
 import { createRateLimiter } from '../../middleware/rateLimiter.ts';
 import { createRouter } from '../../openApi.ts';
 import { createSession } from '../sessions.ts';
 import { platformSignInRoute } from './contract.ts';
-import { hasPlatformUser, saveAppleRefreshToken, upsertPlatformUser } from './platformUsers.ts';
+import { findPlatformUserId, saveAppleRefreshToken, upsertPlatformUser } from './platformUsers.ts';
 
 export function createPlatformSignInRoutes(dependencies: Dependencies): OpenAPIHono {
   const { appleTokenClient, config, database, identityVerifier, logger } = dependencies;
@@ -24,12 +25,16 @@ export function createPlatformSignInRoutes(dependencies: Dependencies): OpenAPIH
   }
 
   router.openapi(platformSignInRoute, async (context) => {
-    const { authorizationCode, ...credential } = context.req.valid('json');
+    const { authorizationCode, expectedUserId, ...credential } = context.req.valid('json');
     const clientAddress = getClientAddress(context, config.TRUSTED_PROXY_COUNT);
     await loginAddressLimiter.countRequest(clientAddress);
 
     const identity = await identityVerifier.verifyIdentity(credential);
-    if (!(await hasPlatformUser(database, identity))) await signUpLimiter.countRequest(clientAddress);
+    const existingUserId = await findPlatformUserId(database, identity);
+    if (expectedUserId && existingUserId !== expectedUserId) {
+      throw new ApiError('different_account', 'identityToken does not identify the user in expectedUserId.');
+    }
+    if (!existingUserId) await signUpLimiter.countRequest(clientAddress);
     const user = await upsertPlatformUser(database, identity);
     if (identity.provider === 'apple' && authorizationCode) await storeAppleGrant(user.id, authorizationCode);
     return context.json(await createSession(database, user), 200);
