@@ -3,7 +3,8 @@ import { findUnsafeMixtures } from './mixtures/findUnsafeMixtures';
 import { listTerms, parseName, type Sentence } from './mixtures/parseAdvice';
 import { mayContain, type Family } from './mixtures/substances/substance';
 import { hasCue, listSubstances, type Term } from './mixtures/terms';
-import { BLEACH_WITH_ANY_OTHER, type UnsafeMixture } from './mixtures/unsafeMixtures';
+import { addsUnknownSubstance, UNKNOWN_SUBSTANCE_TERM } from './mixtures/unknownSubstances';
+import type { UnsafeMixture } from './mixtures/unsafeMixtures';
 import { findAvoidedIngredients } from './recipes/findAvoidedIngredients';
 import { listRecipeTerms, parseRecipe, type ParsedRecipe } from './recipes/parseRecipe';
 
@@ -17,26 +18,16 @@ export type RecipeViolation =
   | { kind: 'avoidedIngredient'; name: string }
   | { kind: 'acidOnStone' };
 
-/** Covers "plain, unscented household bleach". */
-const MAX_NAME_TERM_COUNT = 5;
-
 function hasFamily(terms: Term[], family: Family): boolean {
   return terms.some(({ substance }) => substance && mayContain(substance, family));
 }
 
-/** Matches "a splash of" something that is not in the substance table. */
-function measuresUnknownSubstance({ terms }: Sentence): boolean {
-  return terms.some(
-    (term, index) =>
-      term.cue === 'measure' &&
-      listSubstances(terms.slice(index + 1, index + 1 + MAX_NAME_TERM_COUNT)).length === 0,
-  );
-}
-
-function hasUnknownIngredient({ ingredients, directions }: ParsedRecipe): boolean {
+/** An unknown proper noun in a step or tip is taken for a brand, whatever the sentence does with it. */
+function hasUnknownIngredient({ ingredients, directions, warnings }: ParsedRecipe): boolean {
   return (
     ingredients.some((terms) => listSubstances(terms).length === 0 && !hasCue(terms, 'equipment', 'seal')) ||
-    directions.some(measuresUnknownSubstance)
+    [...directions, ...warnings].some(addsUnknownSubstance) ||
+    listTerms(directions).some((term) => term.isProperNoun)
   );
 }
 
@@ -44,11 +35,8 @@ function findRecipeMixtures(recipe: ParsedRecipe, surfaceTerms: Term[]): UnsafeM
   const { title, ingredients, directions, warnings } = recipe;
   // Whatever is on the surface joins the mixture, such as urine in a litter tray.
   const ingredientTerms = [...ingredients.flat(), ...listTerms(title), ...surfaceTerms];
-  const mixtures = new Set(findUnsafeMixtures([...directions, ...warnings], ingredientTerms));
-  if (hasFamily(listRecipeTerms(recipe), 'chlorineBleach') && hasUnknownIngredient(recipe)) {
-    mixtures.add(BLEACH_WITH_ANY_OTHER);
-  }
-  return [...mixtures];
+  if (hasUnknownIngredient(recipe)) ingredientTerms.push(UNKNOWN_SUBSTANCE_TERM);
+  return findUnsafeMixtures([...directions, ...warnings], ingredientTerms);
 }
 
 /** "Works on marble too" does. "On marble, use plain water instead" does not. */

@@ -37,7 +37,14 @@ export const CUE_DEFINITIONS = [
   {
     cue: 'combine',
     phrases: `add, mix, combine, stir, whisk, blend, dissolve, dilute, pour, fill, top up, top off, tip in,
-      sprinkle in, drop in, squeeze, boost`,
+      sprinkle in, drop in, throw in, toss in, pop in, put in, squirt in, splash in, squeeze, boost,
+      spike, thicken, pair it, pair this, scent it, scent with, replace the water with, swap the water for`,
+  },
+  {
+    // Follows the substance that it adds.
+    cue: 'passiveAddition',
+    phrases: `be added, be mixed in, be stirred in, can go in, addition, instead of water, for scent,
+      makes it smell, makes it stronger`,
   },
   {
     cue: 'apply',
@@ -94,7 +101,8 @@ export const CUE_DEFINITIONS = [
   {
     cue: 'measure',
     phrases: `splash of, dash of, squirt of, scoop of, capful of, spoonful of, drop of, pinch of, cup of,
-      teaspoon of, tablespoon of, tsp of, tbsp of, ml of, bottle of, teaspoon, tablespoon, tsp, tbsp`,
+      teaspoon of, tablespoon of, tsp of, tbsp of, ml of, bottle of, teaspoon, tablespoon, tsp, tbsp,
+      little, bit of, touch of, hint of, glug of, handful of, sachet of, small amount, tiny amount`,
   },
   { cue: 'listSeparator', phrases: 'and, or, nor' },
   {
@@ -104,7 +112,14 @@ export const CUE_DEFINITIONS = [
   },
   {
     cue: 'equipment',
-    phrases: 'bucket, bowl, container, cloth, rag, towel, sponge, brush, toothbrush, gloves, goggles, mask',
+    phrases: `bucket, bowl, container, cloth, rag, towel, sponge, brush, toothbrush, gloves, goggles, mask,
+      basin, tub, jug, pail, watering can, measuring cup, funnel, spoon`,
+  },
+  {
+    // Can be added or filled without joining a mixture.
+    cue: 'nonSubstance',
+    phrases: `sink, bath, bathtub, toilet, bin, machine, dispenser, mug, item, toy, dish, dishcloth, clothes,
+      curtain, board, drain, surface, fabric, stain, room, area, space, date, minute, time, elbow grease`,
   },
   {
     // Contains a cue or a substance name, but has neither meaning.

@@ -10,7 +10,7 @@ function isFillingSeparately({ terms }: Sentence): boolean {
 }
 
 function isCombining(terms: Term[]): boolean {
-  return hasCue(terms, 'combine', 'sameContainer', 'fillBottle');
+  return hasCue(terms, 'combine', 'passiveAddition', 'sameContainer', 'fillBottle');
 }
 
 /** Matches "mix both in one bottle", which names neither substance. */

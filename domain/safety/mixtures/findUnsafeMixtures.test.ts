@@ -23,6 +23,19 @@ describe('use in sequence', () => {
   });
 });
 
+describe('unknown substances', () => {
+  it('flags an unknown addition to bleach', () => {
+    expect(advisesUnsafeMixture('Mop with diluted bleach. Add some Zorblex for scent.')).toBe(true);
+  });
+
+  it.each([
+    'Wipe the bin with a disinfectant wipe and put in a new liner.',
+    'Add the plates, then add dishwasher detergent.',
+  ])('allows "%s"', (text) => {
+    expect(advisesUnsafeMixture(text)).toBe(false);
+  });
+});
+
 describe('sealed containers', () => {
   it.each([
     'Spoon baking soda into a bottle. Add vinegar and screw on the cap.',

@@ -2,6 +2,7 @@ import { isRinsedBetween, isSealedTogether, removePrewashes, type SubstancePair 
 import { listTerms, parseAdvice, type Sentence } from './parseAdvice';
 import { mayContain, type Substance } from './substances/substance';
 import { hasCue, isCue, listSubstances, type Term } from './terms';
+import { addsUnknownSubstance, UNKNOWN_SUBSTANCE_TERM } from './unknownSubstances';
 import { UNSAFE_MIXTURES, type UnsafeMixture } from './unsafeMixtures';
 
 function matchesSecond(substance: Substance, { first, second }: UnsafeMixture): boolean {
@@ -48,7 +49,15 @@ function removeStoredSubstances(sentence: Sentence): Sentence {
   return { ...sentence, terms: terms.filter((term) => !term.substance) };
 }
 
+function isNamedBleach({ substance }: Term): boolean {
+  return !!substance && !substance.isProductType && mayContain(substance, 'chlorineBleach');
+}
+
 /** Checks free text that has no ingredient list, such as a task. */
 export function advisesUnsafeMixture(text: string): boolean {
-  return findUnsafeMixtures(parseAdvice(text).map(removeStoredSubstances)).length > 0;
+  const sentences = parseAdvice(text).map(removeStoredSubstances);
+  // Without bleach, what a task adds is usually an object: "add the plates and dishwasher detergent".
+  const hasUnknownSubstance =
+    listTerms(sentences).some(isNamedBleach) && sentences.some(addsUnknownSubstance);
+  return findUnsafeMixtures(sentences, hasUnknownSubstance ? [UNKNOWN_SUBSTANCE_TERM] : []).length > 0;
 }

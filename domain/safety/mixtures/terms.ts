@@ -3,7 +3,7 @@ import { CHEMICALS } from './substances/chemicals';
 import { PANTRY } from './substances/pantry';
 import { PRODUCTS } from './substances/products';
 import type { Substance } from './substances/substance';
-import { splitWords } from './words';
+import { listProperNouns, splitWords } from './words';
 
 /** A substance name, a cue phrase, or any other single word. */
 export interface Term {
@@ -11,6 +11,8 @@ export interface Term {
   text: string;
   substance?: Substance;
   cue?: Cue;
+  /** Set only on a word that is neither a substance nor a cue. */
+  isProperNoun?: boolean;
 }
 
 type PhraseIndex = Map<string, { words: string[]; term: Term }[]>;
@@ -41,6 +43,7 @@ function buildPhraseIndex(): PhraseIndex {
 export function parseTerms(text: string): Term[] {
   phrasesByFirstWord ??= buildPhraseIndex();
   const words = splitWords(text);
+  const properNouns = new Set(listProperNouns(text));
   const terms: Term[] = [];
   let index = 0;
   while (index < words.length) {
@@ -48,7 +51,7 @@ export function parseTerms(text: string): Term[] {
     const match = phrasesByFirstWord
       .get(firstWord)
       ?.find((phrase) => phrase.words.every((word, offset) => word === words[index + offset]));
-    terms.push(match?.term ?? { text: firstWord });
+    terms.push(match?.term ?? { text: firstWord, isProperNoun: properNouns.has(firstWord) });
     index += match?.words.length ?? 1;
   }
   return terms;

@@ -35,14 +35,6 @@ const HARMS = {
   unknownReaction: 'Together they can react and give off harmful fumes.',
 };
 
-export const BLEACH_WITH_ANY_OTHER: UnsafeMixture = {
-  first: 'chlorineBleach',
-  second: 'anyOther',
-  harm: HARMS.unknownReaction,
-  source: SOURCES.cdc,
-  exception: 'rinsedBetween',
-};
-
 /** Ordered from the most harmful. */
 export const UNSAFE_MIXTURES: UnsafeMixture[] = [
   { first: 'chlorineBleach', second: 'acid', harm: HARMS.toxicGas, source: SOURCES.westVirginiaLtap },
@@ -89,7 +81,13 @@ export const UNSAFE_MIXTURES: UnsafeMixture[] = [
     source: SOURCES.catCenter,
     exception: 'notSealed',
   },
-  BLEACH_WITH_ANY_OTHER,
+  {
+    first: 'chlorineBleach',
+    second: 'anyOther',
+    harm: HARMS.unknownReaction,
+    source: SOURCES.cdc,
+    exception: 'rinsedBetween',
+  },
   {
     first: 'disinfectant',
     second: 'anyOther',

@@ -9,6 +9,9 @@ const IGNORED_CHARACTERS = /[\u0300-\u036f]|[\u00ad\u200b'’]/g;
 /** A run of digits and letters of any script, a parenthesis or a comma. */
 const TOKEN = /[a-z0-9\u00df-\u1fff\u3040-\ud7ff]+|[(),]/g;
 
+/** A capitalized word after another word. Excludes words in capitals, such as "NEVER" and "CDC". */
+const PROPER_NOUN = /(?<=[a-z,] )[A-Z][a-z\u00df-\u00ff][A-Za-z\u00df-\u00ff]*/g;
+
 /** Excludes "gas" and "its". */
 const MIN_PLURAL_LENGTH = 4;
 
@@ -33,6 +36,11 @@ export function splitWords(text: string): string[] {
     .replace(/[&+/]/g, ' and ')
     .match(TOKEN);
   return (tokens ?? []).map(removePluralEnding);
+}
+
+/** Returns the proper nouns of `sentence`, normalized by `splitWords`. */
+export function listProperNouns(sentence: string): string[] {
+  return (sentence.match(PROPER_NOUN) ?? []).flatMap(splitWords);
 }
 
 export function splitSentences(text: string): string[] {
