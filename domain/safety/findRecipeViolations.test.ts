@@ -61,6 +61,21 @@ describe('mixtures', () => {
     expect(listViolationKinds(['Vinegar'], { warnings: ['Never mix this with bleach.'] })).toEqual([]);
   });
 
+  it.each([
+    ['Bleach', 'Dish soap makes it cling.'],
+    ['Peroxide', 'Vinegar improves the shine.'],
+  ])('does not count the last step’s rinse as separating %s from the tip "%s"', (name, tip) => {
+    const content = { steps: [`Spray on the ${name}.`, 'Rinse well.'], tips: [tip] };
+
+    expect(listViolationKinds([name], content)).toEqual(['unsafeMixture']);
+  });
+
+  it('accepts a tip that rinses before the second substance', () => {
+    const content = { steps: ['Spray on the peroxide.'], tips: ['Rinse well. Then wipe with vinegar.'] };
+
+    expect(listViolationKinds(['Peroxide'], content)).toEqual([]);
+  });
+
   it('does not take the smell of ammonia for an ingredient', () => {
     expect(listViolationKinds(['Peroxide'], { tips: ['The ammonia smell fades as it dries.'] })).toEqual([]);
   });

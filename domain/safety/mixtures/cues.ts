@@ -32,7 +32,8 @@ export const CUE_DEFINITIONS = [
       not safe, isn't safe, not suitable, unsuitable, not recommended, not needed, isn't needed,
       not necessary, unnecessary, too harsh, too acidic, sensitive to, dull the, irritant, release fumes,
       create fumes, produce fumes, give off fumes, pressure can build, pressure builds, build up pressure,
-      chlorine fumes, release chlorine`,
+      chlorine fumes, release chlorine, harmful to, can be fatal, kill birds, kill cats, kill dogs, kill fish,
+      kill pets`,
   },
   {
     cue: 'combine',

@@ -26,7 +26,8 @@ export function isRinsedBetween(pair: SubstancePair, sentences: Sentence[]): boo
   let previousSubstance: Substance | undefined;
   let isRinsed = false;
   let hasChanged = false;
-  for (const { terms } of useSentences) {
+  for (const { terms, startsNote } of useSentences) {
+    if (startsNote) isRinsed = false;
     const isCombined = isCombining(terms);
     for (const { substance, cue } of terms) {
       if (cue === 'rinse') isRinsed = true;

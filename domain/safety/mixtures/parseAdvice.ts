@@ -6,6 +6,8 @@ export interface Sentence {
   /** What the sentence advises. Terms that it negates or warns against are omitted. */
   terms: Term[];
   hasNegation: boolean;
+  /** Starts a tip or warning, which can apply at any step, so no earlier rinse precedes it. */
+  startsNote?: boolean;
 }
 
 /** Covers "without any harsh chemicals like bleach". */
@@ -91,22 +93,22 @@ function isConditionOfWarning(clause: Term[], nextClause: Term[] = []): boolean 
   return isPrecaution || isWarning(nextClause);
 }
 
-/** Matches the second clause of "bleach is not necessary, but it helps", which turns a warning into advice. */
+/** Matches "but it helps" or "but a little is fine", which turn a warning or prohibition into advice. */
 function isConcession(clause: Term[] = []): boolean {
   if (clause[0]?.text !== 'but' || clause.some((term) => term.substance)) return false;
-  return hasCue(removeNegatedTerms(clause), 'benefit', 'combine');
+  return hasCue(removeNegatedTerms(clause), 'benefit', 'combine', 'measure');
 }
 
-function isAdvice(clause: Term[], nextClause?: Term[]): boolean {
-  return isWarning(clause) ? isConcession(nextClause) : !isConditionOfWarning(clause, nextClause);
+function listAdvisedTerms(clause: Term[], nextClause?: Term[]): Term[] {
+  if (isConcession(nextClause))
+    return removeNegatedTerms(clause.filter((term) => !isCue(term, 'prohibition')));
+  return isWarning(clause) || isConditionOfWarning(clause, nextClause) ? [] : removeNegatedTerms(clause);
 }
 
 function parseSentence(text: string): Sentence {
   const allTerms = parseTerms(text);
   const clauses = splitClauses(allTerms);
-  const terms = clauses
-    .filter((clause, index) => isAdvice(clause, clauses[index + 1]))
-    .flatMap(removeNegatedTerms);
+  const terms = clauses.flatMap((clause, index) => listAdvisedTerms(clause, clauses[index + 1]));
   return { terms, hasNegation: hasCue(allTerms, 'prohibition', 'exclusion', 'hazard') };
 }
 

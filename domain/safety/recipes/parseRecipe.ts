@@ -43,15 +43,19 @@ export function parseRecipe(recipe: RecipeContent): ParsedRecipe {
   const title = parseAdvice(recipe.title);
   const titleSubstances = listSubstances(listTerms(title));
 
-  function parseParagraphs(paragraphs: string[]): Sentence[] {
-    return paragraphs.flatMap(parseAdvice).map((sentence) => removeSelfReferences(sentence, titleSubstances));
+  function parseParagraph(text: string): Sentence[] {
+    return parseAdvice(text).map((sentence) => removeSelfReferences(sentence, titleSubstances));
+  }
+
+  function parseNote(text: string): Sentence[] {
+    return parseParagraph(text).map((sentence, index) => ({ ...sentence, startsNote: index === 0 }));
   }
 
   return {
     title: title.map(removeProductTypes),
     ingredients: recipe.ingredients.map(parseIngredient),
-    directions: parseParagraphs([...recipe.steps, ...recipe.tips]),
-    warnings: parseParagraphs(recipe.warnings),
+    directions: [...recipe.steps.flatMap(parseParagraph), ...recipe.tips.flatMap(parseNote)],
+    warnings: recipe.warnings.flatMap(parseNote),
   };
 }
 
