@@ -12,8 +12,25 @@ const EARLIER_FREE_OF_NAMES = /(?:[a-z]+-,? ){0,5}(?:(?:(?<![a-z]{3} )[a-z]+ )?(
 /** Excludes "free of", "free available chlorine" and "free & clear", which don't negate the previous word. */
 const FREE_SUFFIX = /(?:-\n?| )free\b(?! (?:of|from|available|(?:and|&) clear)\b)/;
 
+/** The everyday names that "no ..." claims use. An ingredient list uses chemical names, and has water. */
+const CLAIM_NAMES = [
+  'acid|alcohol|ammonia|bleach|borax|brightener|caustic|chemical|chlorine|colou?r(?:ant|ing)?|dye|enzyme',
+  'formaldehyde|fragrance|fume|lye|paraben|perfume|peroxide|petrochemical|phosphate|phthalate|preservative',
+  'quat|residue|sle?s|solvent|sul(?:f|ph)ate|triclosan|voc',
+].join('|');
+const CLAIM_ITEM = `(?:(?:added|artificial|chlorine|harsh|optical|synthetic) )?(?:${CLAIM_NAMES})s?`;
+const STATEMENT_START = /(?<=^ ?|[.!•] |(?<![,;:] ?)\n ?)/;
+const CLAIM_SEPARATOR = /(?:,?\s(?:and|or|&)\s|,\s?| ?\/ ?)/;
+const STATEMENT_END = /(?= ?(?:[.!•\n]|$|ingredients\b))/;
+/** A whole statement of claim names: "No ammonia, bleach, dyes". One other word makes it a possible list. */
+const CLAIM_LIST = new RegExp(
+  `${STATEMENT_START.source}(?:no|zero|0 ?%):? ${CLAIM_ITEM}` +
+    `(?:${CLAIM_SEPARATOR.source}${CLAIM_ITEM}){1,12}${STATEMENT_END.source}`,
+);
+
 /** Negations that apply to the words that they match. */
 const WORD_NEGATION = joinPatterns([
+  CLAIM_LIST,
   new RegExp(`\\b${EARLIER_FREE_OF_NAMES.source}[a-z]+${FREE_SUFFIX.source}`),
   /\b[a-z]+ (?:alternative|substitute)/,
   /\b[a-z]+-(?:sensitive|resistant)/,
@@ -49,7 +66,9 @@ const STATEMENT_LINE =
 const UNOPENED_PARENTHESIS = /^[^()]*(?=\))/;
 /** A list up to the item after its last "or". */
 const ALTERNATIVES = /^[^]*\bn?or\b[^,;•]*/i;
-const FIRST_ITEM = /^[^,;•]*/;
+const FIRST_ITEM = /^\s*[^,;•\n]*/;
+/** Water as an item shows that an ingredient list has begun, except in "do not mix with water, acids". */
+const WATER_ITEM = /(?<!^ ?|\b(?:with|hot) )\b(?:water|aqua)(?= ?(?:[,;•(/\n]|$))/i;
 /** Text that ends inside a list item other than the first. */
 const OPEN_LIST = /[,;•][^,;•.!?\n]*$/;
 /** A percentage above zero. */
@@ -72,8 +91,10 @@ function getScopeLength(text: string, negation: TextRange): number {
   const isInsideList = OPEN_LIST.test(
     text.slice(Math.max(negation.start - MAX_SCOPE_LENGTH, 0), negation.start),
   );
-  if (!isBareNo && !isInsideList) return clause.length;
-  return (ALTERNATIVES.exec(clause) ?? FIRST_ITEM.exec(clause))?.[0].length ?? 0;
+  if (!isBareNo && !isInsideList && !WATER_ITEM.test(clause)) return clause.length;
+
+  const textBeforeWater = truncateAt(clause, WATER_ITEM);
+  return (ALTERNATIVES.exec(textBeforeWater) ?? FIRST_ITEM.exec(textBeforeWater))?.[0].length ?? 0;
 }
 
 /** Drops the `matches` that `text` denies or warns against: "bleach-free", "do not mix with ammonia". */
