@@ -1,5 +1,6 @@
 import { deleteExpiredLeases } from './ai/leases.ts';
 import { deleteExpiredResetCodes } from './auth/passwordReset/resetCodes.ts';
+import { deleteExpiredNonces } from './auth/platform/nonces.ts';
 import { deleteExpiredSessions } from './auth/sessions.ts';
 import type { Database } from './db/connection.ts';
 import type { Dependencies } from './dependencies.ts';
@@ -9,6 +10,7 @@ import { deleteExpiredCounters } from './middleware/rateLimiter.ts';
 export async function deleteExpiredRows(database: Database): Promise<void> {
   await deleteExpiredSessions(database);
   await deleteExpiredResetCodes(database);
+  await deleteExpiredNonces(database);
   await deleteExpiredCounters(database);
   await deleteExpiredLeases(database);
 }

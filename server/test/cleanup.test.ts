@@ -1,9 +1,16 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { acquireLease } from '../src/ai/leases.ts';
+import { consumeNonce } from '../src/auth/platform/nonces.ts';
 import { deleteExpiredRows, scheduleCleanup } from '../src/cleanup.ts';
 import { parseConfig } from '../src/config.ts';
 import { connectDatabase } from '../src/db/connection.ts';
-import { aiRequestLeases, passwordResetCodes, rateLimitCounters, sessions } from '../src/db/schema.ts';
+import {
+  aiRequestLeases,
+  passwordResetCodes,
+  rateLimitCounters,
+  sessions,
+  usedNonces,
+} from '../src/db/schema.ts';
 import { createLogger } from '../src/logger.ts';
 import { credentials } from './support/apiClient.ts';
 import { startDatabaseProxy } from './support/databaseProxy.ts';
@@ -14,6 +21,7 @@ async function insertRowIntoEveryTable() {
   const server = await startTestServer();
   const { user } = await server.signUp();
   await server.requestPasswordReset();
+  await consumeNonce(database, { value: 'nonce', tokenExpiresAt: new Date(Date.now() + 60_000) });
   await acquireLease(database, { userId: user.id, slotCount: 1, lifetimeMs: 60_000 });
 }
 
@@ -21,12 +29,13 @@ async function expireAllRows() {
   const pastTime = new Date(0);
   await database.update(sessions).set({ lastUsedAt: pastTime });
   await database.update(passwordResetCodes).set({ expiresAt: pastTime });
+  await database.update(usedNonces).set({ expiresAt: pastTime });
   await database.update(rateLimitCounters).set({ expire: pastTime });
   await database.update(aiRequestLeases).set({ expiresAt: pastTime });
 }
 
 describe('deleteExpiredRows', () => {
-  it('deletes expired sessions, codes, counters and leases, and keeps the user', async () => {
+  it('deletes expired sessions, codes, nonces, counters and leases, and keeps the user', async () => {
     await insertRowIntoEveryTable();
     await expireAllRows();
 

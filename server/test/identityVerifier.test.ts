@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
 import { describe, expect, it, vi } from 'vitest';
 import { createIdentityVerifier } from '../src/auth/platform/identityVerifier.ts';
+import { deleteExpiredRows } from '../src/cleanup.ts';
 import { createJwksResponse, signIdentityToken, startMockJwks } from './support/mockIdentityProvider.ts';
-import { startTestServer } from './support/testServer.ts';
+import { database, startTestServer } from './support/testServer.ts';
 
 const nonce = 'expected-nonce';
 const nowSeconds = Math.floor(Date.now() / 1000);
@@ -26,6 +28,7 @@ async function startServerWithVerifier(createResponse = createJwksResponse) {
   });
 }
 
+/** Starts another instance for each call. */
 async function sendToken(provider, identityToken, fields = {}) {
   const server = await startServerWithVerifier();
   return server.signInWithPlatform({ provider, identityToken, nonce, ...fields });
@@ -104,6 +107,56 @@ describe('nonce', () => {
     const token = await signIdentityToken(googleClaims);
 
     expect((await sendToken('google', token, { nonce: undefined })).status).toBe(200);
+  });
+});
+
+describe('token reuse', () => {
+  it('rejects an Apple token that another instance has accepted', async () => {
+    const token = await signIdentityToken(appleClaims);
+    await sendToken('apple', token);
+
+    expect(await sendToken('apple', token)).toMatchObject(rejection);
+  });
+
+  it('accepts one of two concurrent requests with the same Apple token', async () => {
+    const identityToken = await signIdentityToken(appleClaims);
+    const servers = [await startServerWithVerifier(), await startServerWithVerifier()];
+
+    const responses = await Promise.all(
+      servers.map((server) => server.signInWithPlatform({ identityToken, nonce })),
+    );
+
+    expect(responses.map(({ status }) => status).toSorted()).toEqual([200, 401]);
+  });
+
+  it('rejects an Apple token that was refused with different_account', async () => {
+    const token = await signIdentityToken(appleClaims);
+    await sendToken('apple', token, { expectedUserId: randomUUID() });
+
+    expect(await sendToken('apple', token)).toMatchObject(rejection);
+  });
+
+  it('rejects a used Apple token after a cleanup within the clock tolerance', async () => {
+    const token = await signIdentityToken({ ...appleClaims, exp: Math.floor(Date.now() / 1000) - 1 });
+    expect((await sendToken('apple', token)).status).toBe(200);
+
+    await deleteExpiredRows(database);
+
+    expect(await sendToken('apple', token)).toMatchObject(rejection);
+  });
+
+  it('accepts the same Apple user with a new nonce', async () => {
+    await sendToken('apple', await signIdentityToken(appleClaims));
+    const token = await signIdentityToken({ ...appleClaims, nonce: 'new-nonce' });
+
+    expect((await sendToken('apple', token, { nonce: 'new-nonce' })).status).toBe(200);
+  });
+
+  it('accepts a Google token twice, even with a nonce claim', async () => {
+    const token = await signIdentityToken({ ...googleClaims, nonce });
+    await sendToken('google', token);
+
+    expect((await sendToken('google', token)).status).toBe(200);
   });
 });
 

@@ -43,6 +43,12 @@ export const passwordResetCodes = pgTable('password_reset_codes', {
   expiresAt: timestamp({ withTimezone: true }).notNull(),
 });
 
+/** The nonces of accepted identity tokens. No row references a user, so it outlasts account deletion. */
+export const usedNonces = pgTable('used_nonces', {
+  nonceHash: text().primaryKey(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});
+
 /**
  * One row per AI request in flight. A user has AI_CONCURRENCY_PER_USER slots. The table is UNLOGGED (set
  * in a migration) and has no foreign key, so that a request does not wait for two more WAL flushes.

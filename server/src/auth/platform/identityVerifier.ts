@@ -11,10 +11,17 @@ interface PlatformCredential {
   nonce?: string;
 }
 
+export interface VerifiedNonce {
+  value: string;
+  tokenExpiresAt: Date;
+}
+
 export interface Identity {
   provider: Provider;
   subject: string;
   email: string | null;
+  /** Set when the provider requires a nonce. The caller must consume it. */
+  nonce?: VerifiedNonce;
 }
 
 export interface IdentityVerifier {
@@ -29,6 +36,7 @@ interface ProviderSettings {
 
 const claimsSchema = z.object({
   sub: z.string().min(1),
+  exp: z.number(),
   nonce: z.string().optional(),
   email: z.string().optional(),
   email_verified: z.union([z.boolean(), z.stringbool()]).optional(),
@@ -65,11 +73,14 @@ function createProviderVerifier({ audience, jwksUrl }: ProviderSettings): Identi
       });
 
       const { data: claims } = claimsSchema.safeParse(payload);
-      const isNonceValid = !isNonceRequired || (Boolean(nonce) && claims?.nonce === nonce);
-      if (!claims || !isNonceValid) throw new ApiError('invalid_credentials', rejectionMessage);
+      if (!claims) throw new ApiError('invalid_credentials', rejectionMessage);
 
       const email = claims.email && claims.email_verified ? claims.email.toLowerCase() : null;
-      return { provider, subject: claims.sub, email };
+      const identity = { provider, subject: claims.sub, email };
+      if (!isNonceRequired) return identity;
+
+      if (!nonce || claims.nonce !== nonce) throw new ApiError('invalid_credentials', rejectionMessage);
+      return { ...identity, nonce: { value: nonce, tokenExpiresAt: new Date(claims.exp * 1000) } };
     },
   };
 }

@@ -6,6 +6,7 @@ import { createRateLimiter } from '../../middleware/rateLimiter.ts';
 import { createRouter } from '../../openApi.ts';
 import { createSession } from '../sessions.ts';
 import { platformSignInRoute } from './contract.ts';
+import { consumeNonce } from './nonces.ts';
 import { findPlatformUserId, saveAppleRefreshToken, upsertPlatformUser } from './platformUsers.ts';
 
 export function createPlatformSignInRoutes(dependencies: Dependencies): OpenAPIHono {
@@ -30,6 +31,7 @@ export function createPlatformSignInRoutes(dependencies: Dependencies): OpenAPIH
     await loginAddressLimiter.countRequest(clientAddress);
 
     const identity = await identityVerifier.verifyIdentity(credential);
+    if (identity.nonce) await consumeNonce(database, identity.nonce);
     const existingUserId = await findPlatformUserId(database, identity);
     if (expectedUserId && existingUserId !== expectedUserId) {
       throw new ApiError('different_account', 'identityToken does not identify the user in expectedUserId.');
