@@ -18,6 +18,7 @@ describe('the conditions for Safe', () => {
     'Distilled white vinegar, diluted with water to 5% acidity',
     'Ingredients: 100% pure vinegar',
     'Distilled water 100%',
+    'Contents: water, glycerin',
     'Vinegar (made from corn), water',
     'Water, glycerin. Non-corrosive.',
     'Gentle scrub\nIngredients: chalk, baking soda. Fragrance-free.\nDirections: rub, then rinse with water.',

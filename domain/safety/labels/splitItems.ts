@@ -19,7 +19,7 @@ const NAME_CONTINUATION =
 const ANNOTATION = new RegExp(
   [
     '^(?:biodegradable|hypoallergenic|vegan|unscented|non-?(?:toxic|corrosive|caustic|abrasive|flammable)|[a-z]+[- ]free|no [a-z]+)$',
-    '^(?:acidity|solution|usp|food grade|also|and)$',
+    '^(?:contents|acidity|solution|usp|food grade|also|and)$',
     '^(?:components? |common name and synonyms )?cas\\b\\D*$',
   ].join('|'),
   'i',
