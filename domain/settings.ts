@@ -3,7 +3,11 @@ import { TIME_BUDGETS } from './scans/timeBudget';
 
 /** What a photo is being taken for. */
 const photoRequestSchema = z.discriminatedUnion('purpose', [
-  z.object({ purpose: z.enum(['room', 'label']) }),
+  z.object({ purpose: z.literal('room') }),
+  z.object({
+    purpose: z.literal('label'),
+    draft: z.object({ labelText: z.string(), productName: z.string() }).optional(),
+  }),
   z.object({ purpose: z.literal('after'), scanId: z.string(), checklistId: z.string() }),
 ]);
 

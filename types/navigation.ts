@@ -2,14 +2,17 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { TaskContent } from './checklist';
 import type { Recipe } from './recipe';
-import type { ProductCheck } from './safety';
+import type { ProductCheck, ProductLabel } from './safety';
 
 export type ScanSegment = 'room' | 'product';
 export type PlanSegment = 'week' | 'routines';
 
+/** The product form's text, before validation. */
+export type LabelDraft = Required<ProductLabel>;
+
 export type TabParamList = {
   Today: undefined;
-  Scan: { segment: ScanSegment; recoveredPhotoUri?: string } | undefined;
+  Scan: { segment: ScanSegment; recoveredPhotoUri?: string; recoveredDraft?: LabelDraft } | undefined;
   Plan: { segment: PlanSegment } | undefined;
   Recipes: undefined;
   Profile: undefined;

@@ -18,7 +18,11 @@ export function usePhotoRecovery(): void {
         navigation.navigate('Summary', { checklistId: request.checklistId });
       } else {
         const segment = request.purpose === 'label' ? 'product' : 'room';
-        navigation.navigate('Tabs', { screen: 'Scan', params: { segment, recoveredPhotoUri: photoUri } });
+        const recoveredDraft = request.purpose === 'label' ? request.draft : undefined;
+        navigation.navigate('Tabs', {
+          screen: 'Scan',
+          params: { segment, recoveredPhotoUri: photoUri, recoveredDraft },
+        });
       }
     });
   }, [dispatch, navigation]);

@@ -47,6 +47,17 @@ describe('deleteAccount', () => {
     expect(account.services.keyValueStore.items.size).toBe(0);
   });
 
+  it('erases the product form text of an interrupted capture', async () => {
+    const draft = { labelText: 'Water', productName: 'Oven cleaner' };
+    const { store, services } = await createSignedInStore({
+      settings: { activePhotoRequest: { purpose: 'label', draft } },
+    });
+
+    await store.dispatch(deleteAccount());
+
+    expect(JSON.stringify([store.getState(), ...services.keyValueStore.items])).not.toContain('Oven cleaner');
+  });
+
   it('erases cached photos and exported backups', async () => {
     const { store, services } = await createSignedInStore();
     const deleteAllTemporaryPhotos = jest.spyOn(services.photoStore, 'deleteAllTemporaryPhotos');

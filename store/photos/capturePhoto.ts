@@ -5,6 +5,7 @@ import type { Services } from '@/services/services';
 import { updateSettings } from '@/store/settings';
 import type { AppThunk } from '@/store/types';
 import type { Result } from '@/types/result';
+import { deleteTemporaryPhoto } from './photoFiles';
 
 /** A label is read on the phone, where small print needs more pixels. */
 const maxSidePixelsByPurpose: Record<PhotoRequest['purpose'], number> = {
@@ -48,18 +49,28 @@ export function capturePhoto(source: PhotoSource, request: PhotoRequest): AppThu
   };
 }
 
+async function importRecoveredPhoto(services: Services, request: PhotoRequest): Promise<string | undefined> {
+  try {
+    const pickedUri = await services.photoPicker.recoverPhoto();
+    return pickedUri ? await importPhoto(services, pickedUri, request) : undefined;
+  } catch (error) {
+    services.logError(error);
+    return undefined;
+  }
+}
+
 /** Returns the capture that was open when the app last stopped, with its photo when Android kept it. */
 export function recoverInterruptedCapture(): AppThunk<InterruptedCapture | null> {
-  return async (dispatch, getState, { services }) => {
+  return async (dispatch, getState, { services, getAccountStorage }) => {
     const request = getState().settings.activePhotoRequest;
     if (!request) return null;
+    const { signal } = getAccountStorage();
     await dispatch(updateSettings({ activePhotoRequest: null }));
-    try {
-      const pickedUri = await services.photoPicker.recoverPhoto();
-      return pickedUri ? { request, photoUri: await importPhoto(services, pickedUri, request) } : { request };
-    } catch (error) {
-      services.logError(error);
-      return { request };
-    }
+    const photoUri = await importRecoveredPhoto(services, request);
+    if (!signal.aborted) return { request, photoUri };
+
+    // The account has closed, and its capture must not reach the next one.
+    if (photoUri) await dispatch(deleteTemporaryPhoto(photoUri));
+    return null;
   };
 }

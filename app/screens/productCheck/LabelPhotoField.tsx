@@ -7,6 +7,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePhotoCapture } from '@/hooks/usePhotoCapture';
 import type { PhotoSource } from '@/services/device/photoPicker';
+import type { LabelDraft } from '@/types/navigation';
 import type { LabelReader } from './useLabelReader';
 
 function LabelReadBanner({
@@ -43,8 +44,14 @@ function LabelReadBanner({
   );
 }
 
-export function LabelPhotoField({ reader }: { reader: LabelReader }): ReactNode {
-  const { isCameraDenied, requestPhoto } = usePhotoCapture({ purpose: 'label' });
+interface LabelPhotoFieldProps {
+  reader: LabelReader;
+  /** Stored while the picker is open, because Android may destroy the app's activity behind it. */
+  draft: LabelDraft;
+}
+
+export function LabelPhotoField({ reader, draft }: LabelPhotoFieldProps): ReactNode {
+  const { isCameraDenied, requestPhoto } = usePhotoCapture({ purpose: 'label', draft });
 
   async function addPhoto(source: PhotoSource): Promise<void> {
     const photoUri = await requestPhoto(source);

@@ -8,15 +8,21 @@ import { FailureBanner } from '@/components/ui/FailureBanner';
 import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
 import { useShowToast } from '@/context/ToastContext';
+import type { LabelDraft } from '@/types/navigation';
 import { LabelPhotoField } from './LabelPhotoField';
 import { PartialCheckSection } from './PartialCheckSection';
 import { useLabelReader } from './useLabelReader';
 import { useProductCheckForm } from './useProductCheckForm';
 
+interface ProductCheckFormProps {
+  initialDraft?: LabelDraft;
+  initialPhotoUri?: string;
+}
+
 /** The values stay after a check, so that the user can correct a misread word and check again. */
-export function ProductCheckForm({ initialPhotoUri }: { initialPhotoUri?: string }): ReactNode {
+export function ProductCheckForm({ initialDraft, initialPhotoUri }: ProductCheckFormProps): ReactNode {
   const showToast = useShowToast();
-  const { form, outcome, clearOutcome } = useProductCheckForm();
+  const { form, outcome, clearOutcome } = useProductCheckForm(initialDraft);
   const reader = useLabelReader(initialPhotoUri, appendLabelText);
 
   function appendLabelText(text: string): void {
@@ -35,7 +41,7 @@ export function ProductCheckForm({ initialPhotoUri }: { initialPhotoUri?: string
 
   return (
     <FormikProvider value={form}>
-      {!outcome && <LabelPhotoField reader={reader} />}
+      {!outcome && <LabelPhotoField reader={reader} draft={form.values} />}
       {outcome?.ok && (
         <ListCard>
           <ProductCheckRow check={outcome.check} />

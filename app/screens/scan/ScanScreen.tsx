@@ -22,7 +22,7 @@ export function ScanScreen({
   route,
 }: BottomTabScreenProps<TabParamList, 'Scan'>): ReactNode {
   const navigation = useNavigation();
-  const { segment = 'room', recoveredPhotoUri } = route.params ?? {};
+  const { segment = 'room', recoveredPhotoUri, recoveredDraft } = route.params ?? {};
   const isRoomSelected = segment === 'room';
 
   const header = (
@@ -60,7 +60,10 @@ export function ScanScreen({
       </View>
       <View style={isRoomSelected ? styles.hidden : styles.visible}>
         <ScrollContent>
-          <ProductCheckForm initialPhotoUri={isRoomSelected ? undefined : recoveredPhotoUri} />
+          <ProductCheckForm
+            initialDraft={recoveredDraft}
+            initialPhotoUri={isRoomSelected ? undefined : recoveredPhotoUri}
+          />
         </ScrollContent>
       </View>
     </ScreenFrame>
