@@ -1,4 +1,4 @@
-import { isCue, isInstructionVerb, type Term } from './terms';
+import { hasCue, isCue, isInstructionVerb, type Term } from './terms';
 import { splitWords } from './words';
 
 /** After a comma, these words start a new statement instead of continuing a list. */
@@ -27,22 +27,32 @@ function startsClause(terms: Term[], index: number, currentClause: Term[]): bool
   return previousText === ',' && (isIntroduction || STATEMENT_OPENERS.has(term?.text ?? ''));
 }
 
+export function removeProhibitions(clause: Term[]): Term[] {
+  return clause.filter((term) => !isCue(term, 'prohibition'));
+}
+
+/** "Never add vinegar unless a window is open" permits vinegar, so its prohibition is removed. */
+function removeConditionalProhibition(clause: Term[], nextTerm: Term): Term[] {
+  const isPermission = ['unless', 'without'].includes(nextTerm.text) && hasCue(clause, 'combine');
+  return isPermission ? removeProhibitions(clause) : clause;
+}
+
 /** Splits the terms of one sentence into clauses. A negation never extends beyond its clause. */
 export function splitClauses(sentenceTerms: Term[]): Term[][] {
   const terms = sentenceTerms.filter((term) => !ADVERBS.has(term.text));
   let currentClause: Term[] = [];
-  const clauses = [currentClause];
+  const clauses: Term[][] = [];
   let isNegated = false;
   terms.forEach((term, index) => {
     const isDoubleNegative = isNegated && EXCEPTION_WORDS.has(term.text);
     if (isDoubleNegative || startsClause(terms, index, currentClause)) {
+      clauses.push(removeConditionalProhibition(currentClause, term));
       currentClause = [];
-      clauses.push(currentClause);
       isNegated = false;
     }
     if (isDoubleNegative) return;
     currentClause.push(term);
     isNegated ||= isCue(term, 'prohibition') || NEGATED_VERBS.has(term.text);
   });
-  return clauses;
+  return [...clauses, currentClause];
 }

@@ -1,4 +1,4 @@
-import { splitClauses } from './clauses';
+import { removeProhibitions, splitClauses } from './clauses';
 import { hasCue, isCue, isInstructionVerb, parseTerms, type Term } from './terms';
 import { splitSentences } from './words';
 
@@ -100,8 +100,7 @@ function isConcession(clause: Term[] = []): boolean {
 }
 
 function listAdvisedTerms(clause: Term[], nextClause?: Term[]): Term[] {
-  if (isConcession(nextClause))
-    return removeNegatedTerms(clause.filter((term) => !isCue(term, 'prohibition')));
+  if (isConcession(nextClause)) return removeNegatedTerms(removeProhibitions(clause));
   return isWarning(clause) || isConditionOfWarning(clause, nextClause) ? [] : removeNegatedTerms(clause);
 }
 
