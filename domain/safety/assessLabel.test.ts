@@ -122,6 +122,7 @@ describe('concentrations', () => {
     ['Sodium hydroxide 1310-73-2 <0.5', 'caution'],
     ['Glycerin 56-81-5 10\nSodium hydroxide 1310-73-2 215-185-5 ≥ 2 - < 5', 'avoid'],
     ['Water, hydrogen peroxide 7.9%', 'caution'],
+    ['Kills 99.9% with hydrogen peroxide. Water, hydrogen peroxide 1%', 'caution'],
     ['Water, hydrogen peroxide ........ 8%', 'avoid'],
     ['Chemical name CAS No. Weight %\nSodium hydroxide 1310-73-2 0.1 - 1', 'caution'],
     ['Chemical name CAS No. Weight %\nGlycerin 56-81-5 10 - 20\nSodium hydroxide 1310-73-2 1 - 5', 'avoid'],

@@ -18,9 +18,9 @@ const PERCENT_AFTER_NAME = new RegExp(
   String.raw`^ ?(?:\([^()%]*\))?${WORDS}[\s(),:*>≥=-]{0,5}${TRACE_LIMIT}${RANGE}${PERCENT}`,
   'i',
 );
-/** The start of "30% acetic acid", but not of the band "<5% soap". */
+/** The start of "30% acetic acid", but not of the band "<5% soap" or the claim "kills 99.9% with". */
 const PERCENT_BEFORE_NAME = new RegExp(
-  String.raw`(?<![\d.,]|(?:<|than) ?)${RANGE}${PERCENT}:? ?${WORDS}$`,
+  String.raw`(?<![\d.,]|(?:<|than|kills) ?)${RANGE}${PERCENT}:? ?${WORDS}$`,
   'i',
 );
 /** In "acid, 30% soap" the percentage belongs to the next item. */
