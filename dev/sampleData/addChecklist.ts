@@ -55,7 +55,8 @@ export function addChecklist(generator: Generator, index: number, time: LogicalT
   const { records, random } = generator;
   const checklistId = random.createId();
   const isCompleted = index % ABANDONED_CHECKLIST_INTERVAL !== 0;
-  const doneCount = isCompleted ? TASK_COUNT : 2 + random.getInteger(3);
+  // Not random, so that Today shows the same task rows at every data size.
+  const doneCount = isCompleted ? TASK_COUNT : 2 + (index % 3);
   const sourceFields = addSource(generator, { index, checklistId }, time);
 
   function addPoints(kind: PointsKind, refId: string, minutes: number): void {

@@ -3,6 +3,7 @@ import { assessLabel } from '@/domain/safety/assessLabel';
 import { mergeAssessments } from '@/domain/safety/mergeAssessments';
 import { buildProductCheckOutput } from '@/server/dev/fakeModel/productCheckOutput';
 import { buildRecipeOutput } from '@/server/dev/fakeModel/recipeOutput';
+import type { ProductLabel } from '@/types/safety';
 import type { Generator } from './generator';
 import { getCyclicItem } from './random';
 
@@ -13,14 +14,27 @@ const SAMPLE_PRODUCTS = [
   { productName: 'Pine floor cleaner', labelText: 'Ingredients: Water, Pine oil 15%, Soap, Colourant.' },
 ];
 
+const DIRECTIONS = `Directions: Apply to the surface, leave for five minutes and wipe with a damp cloth. Rinse
+surfaces that touch food. Test on a hidden area first. Store upright in the original container.`;
+
+/** Every label is distinct, so that no cache hides the cost of a long history. */
+function createLabel(index: number): Required<ProductLabel> {
+  const { productName, labelText } = getCyclicItem(SAMPLE_PRODUCTS, index);
+  return {
+    productName: index < SAMPLE_PRODUCTS.length ? productName : `${productName} ${index}`,
+    labelText: `${labelText}\n${DIRECTIONS} Batch ${index + 1}.`,
+  };
+}
+
 export function addProductChecks({ records, random, getTime }: Generator, count: number): void {
-  const checks = SAMPLE_PRODUCTS.map((label) => ({
-    ...label,
-    ...mergeAssessments(buildProductCheckOutput(label, 'valid'), assessLabel(label)),
-  }));
   for (let index = 0; index < count; index += 1) {
-    const createdAt = getTime(index / count).timestamp;
-    records.productChecks.push({ ...getCyclicItem(checks, index), id: random.createId(), createdAt });
+    const label = createLabel(index);
+    records.productChecks.push({
+      ...label,
+      ...mergeAssessments(buildProductCheckOutput(label, 'valid'), assessLabel(label)),
+      id: random.createId(),
+      createdAt: getTime(index / count).timestamp,
+    });
   }
 }
 
