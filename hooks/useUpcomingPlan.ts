@@ -11,5 +11,8 @@ interface UpcomingPlanQuery {
 
 /** Queries the plan from today on. Today, Routines and reminders share it, so that a change costs one query. */
 export function useUpcomingPlan(): UpcomingPlanQuery {
-  return useGetPlanRecordsQuery(getReminderRange(useToday()));
+  return useGetPlanRecordsQuery(getReminderRange(useToday()), {
+    // Without `isFetching`, a refetch that changes nothing renders nothing.
+    selectFromResult: ({ data, isError }) => ({ data, isError }),
+  });
 }

@@ -4,7 +4,7 @@ import type { Failure } from '@/types/result';
 export const TAG_TYPES = [
   /** One checklist with its tasks, by id. */
   'Checklist',
-  /** Any query that reads several checklists or their tasks. */
+  /** Any query that a change to any checklist or task can affect. */
   'ChecklistList',
   'Member',
   'Pause',

@@ -15,14 +15,14 @@ export const checklistApi = databaseApi.injectEndpoints({
     }),
     getTodayChecklists: build.query<TodayChecklists, IsoDate>({
       queryFn: createQueryFn(getTodayChecklists),
-      providesTags: PLAN_RECORD_TAGS,
+      providesTags: [...PLAN_RECORD_TAGS, 'ChecklistList'],
     }),
     listEarlierChecklists: build.infiniteQuery<ChecklistWithTasks[], IsoDate, number>({
       infiniteQueryOptions: pageIndexOptions,
       queryFn: createQueryFn((database, { queryArg, pageParam }) =>
         listEarlierChecklists(database, queryArg, pageParam),
       ),
-      providesTags: PLAN_RECORD_TAGS,
+      providesTags: [...PLAN_RECORD_TAGS, 'ChecklistList'],
     }),
     createChecklist: build.mutation<string, checklists.NewChecklist>({
       queryFn: createQueryFn(checklists.createChecklist),

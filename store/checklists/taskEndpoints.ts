@@ -9,9 +9,12 @@ interface TaskKey {
   taskId: string;
 }
 
-/** Any change to a task can complete or reopen its checklist, which changes the score. */
+/**
+ * Any change to a task can complete or reopen its checklist, which changes the score. Queries refetch in
+ * the order of these tags, and the score is first because no optimistic update covers it.
+ */
 function getInvalidatedTags(_result: unknown, _error: unknown, { checklistId }: { checklistId: string }) {
-  return [{ type: 'Checklist', id: checklistId }, 'ChecklistList', 'Score'] as const;
+  return ['Score', { type: 'Checklist', id: checklistId }, 'ChecklistList'] as const;
 }
 
 export const taskApi = databaseApi.injectEndpoints({

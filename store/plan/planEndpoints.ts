@@ -1,17 +1,25 @@
+import type { TagDescription } from '@reduxjs/toolkit/query';
 import * as plan from '@/storage/plan';
 import * as queries from '@/storage/planQueries';
 import { createQueryFn } from '@/store/createQueryFn';
 import { databaseApi } from '@/store/databaseApi';
 import type { DateRange, Occurrence, PlanEntry, PlanRecords } from '@/types/plan';
 
-/** The tags of every query that calls `getPlanRecords`. */
-export const PLAN_RECORD_TAGS = ['Plan', 'Routine', 'Pause', 'ChecklistList'] as const;
+/** The tags of every query that calls `getPlanRecords`, apart from those of its checklists. */
+export const PLAN_RECORD_TAGS = ['Plan', 'Routine', 'Pause'] as const;
 
-const planApi = databaseApi.injectEndpoints({
+type ChecklistTag = TagDescription<'Checklist' | 'ChecklistList'>;
+
+/** Only the checklists on the plan affect it. After a failed query they are unknown, so any checklist can. */
+function getChecklistTags(records: PlanRecords | undefined): ChecklistTag[] {
+  return records ? records.checklists.map(({ id }) => ({ type: 'Checklist', id })) : ['ChecklistList'];
+}
+
+export const planApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     getPlanRecords: build.query<PlanRecords, DateRange>({
       queryFn: createQueryFn(queries.getPlanRecords),
-      providesTags: PLAN_RECORD_TAGS,
+      providesTags: (records) => [...PLAN_RECORD_TAGS, ...getChecklistTags(records)],
     }),
     getPlanTargets: build.query<queries.PlanTargets, void>({
       queryFn: createQueryFn(queries.getPlanTargets),
