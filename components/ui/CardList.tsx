@@ -9,6 +9,7 @@ interface CardListProps<Item> {
   sections: { title?: string; data: Item[] }[];
   renderRow: (item: Item) => ReactNode;
   header?: ReactElement;
+  footer?: ReactElement;
   emptyState?: ReactElement;
   onEndReached?: () => void;
 }
@@ -18,6 +19,7 @@ export function CardList<Item extends { id: string }>({
   sections,
   renderRow,
   header,
+  footer,
   emptyState,
   onEndReached,
 }: CardListProps<Item>): ReactNode {
@@ -40,6 +42,7 @@ export function CardList<Item extends { id: string }>({
       }
       renderSectionFooter={() => <View style={styles.spaced} />}
       ListHeaderComponent={header && <View style={styles.spaced}>{header}</View>}
+      ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
       stickySectionHeadersEnabled={false}

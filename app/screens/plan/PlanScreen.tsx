@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { RoutineList } from '@/app/screens/routines/RoutineList';
 import { Button } from '@/components/ui/Button';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useToday } from '@/hooks/useToday';
@@ -69,9 +68,7 @@ export function PlanScreen({
       {segment === 'week' ? (
         <WeekPlan selectedDate={selectedDate} onSelectDate={selectDate} onAdd={() => setIsAdding(true)} />
       ) : (
-        <ScrollContent>
-          <RoutineList />
-        </ScrollContent>
+        <RoutineList />
       )}
 
       {isAdding && (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { RoutineThumbnail } from '@/components/plan/RoutineThumbnail';
 import { StartRoutineButton } from '@/components/plan/StartRoutineButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -23,7 +23,8 @@ function describeRun({ completedAt, tasks }: ChecklistWithTasks): string {
   return completedAt === null ? describeRemainingTime(tasks) : 'Done today';
 }
 
-export function RoutineRow({ routine, runChecklist }: RoutineRowProps): ReactNode {
+/** Memoized, because each tick in a run renders the list again. */
+export const RoutineRow = memo(function RoutineRow({ routine, runChecklist }: RoutineRowProps): ReactNode {
   const navigation = useNavigation();
   const { locale } = useServices();
 
@@ -43,4 +44,4 @@ export function RoutineRow({ routine, runChecklist }: RoutineRowProps): ReactNod
       </Text>
     </ListRow>
   );
-}
+});
