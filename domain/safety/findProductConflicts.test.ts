@@ -2,10 +2,11 @@ import { findProductConflicts } from './findProductConflicts';
 
 const bleachText = 'Ingredients: water, sodium hypochlorite';
 
-function findConflicts(labelText: string, savedLabelText: string, savedName: string | null = null) {
-  return findProductConflicts({ labelText }, [
-    { id: 'saved', productName: savedName, labelText: savedLabelText },
-  ]);
+async function findConflicts(labelText: string, savedLabelText: string, savedName: string | null = null) {
+  const savedProduct = { id: 'saved', productName: savedName, labelText: savedLabelText };
+  const conflicts = [];
+  for await (const conflict of findProductConflicts({ labelText }, [savedProduct])) conflicts.push(conflict);
+  return conflicts;
 }
 
 describe.each([
@@ -60,6 +61,20 @@ describe('scheduling', () => {
     expect(jest.getTimerCount()).toBe(1);
     await jest.runAllTimersAsync();
     expect(await conflicts).toHaveLength(1);
+  });
+
+  it('yields a conflict before it analyzes the next label', async () => {
+    const savedProducts = ['formic', 'glycolic'].map((id) => ({
+      id,
+      productName: null,
+      labelText: `Water, ${id} acid`,
+    }));
+    const firstResult = findProductConflicts({ labelText: bleachText }, savedProducts).next();
+
+    jest.advanceTimersToNextTimer();
+
+    expect((await firstResult).value.product.id).toBe('formic');
+    expect(jest.getTimerCount()).toBe(0);
   });
 
   it('analyzes a saved label only once', async () => {

@@ -35,19 +35,17 @@ function listConflictingFamilies(families: Family[]): { family: Family; harm: st
   });
 }
 
-/** Returns the saved products that `label`'s product must never be mixed with, each with the worst harm. */
-export async function findProductConflicts(
+/** Yields the saved products that `label`'s product must never be mixed with, each with the worst harm. */
+export async function* findProductConflicts(
   label: ProductLabel,
   savedProducts: SavedProduct[],
-): Promise<ProductConflict[]> {
+): AsyncGenerator<ProductConflict> {
   const conflictingFamilies = listConflictingFamilies(listLabelFamilies(label));
-  if (conflictingFamilies.length === 0) return [];
+  if (conflictingFamilies.length === 0) return;
 
-  const conflicts: ProductConflict[] = [];
   for (const product of savedProducts) {
     const savedFamilies = await loadLabelFamilies(toProductLabel(product));
     const match = conflictingFamilies.find(({ family }) => savedFamilies.includes(family));
-    if (match) conflicts.push({ product, harm: match.harm });
+    if (match) yield { product, harm: match.harm };
   }
-  return conflicts;
 }

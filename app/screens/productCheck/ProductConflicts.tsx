@@ -12,13 +12,15 @@ import type { ProductCheck } from '@/types/safety';
 import { useProductConflicts } from './useProductConflicts';
 
 /** A longer list would push the flagged ingredients out of view. */
-const COLLAPSED_ROW_COUNT = 3;
+const INITIAL_ROW_COUNT = 3;
+const ROW_COUNT_INCREMENT = 10;
 
 /** Names the saved products that must never be mixed with `check`. */
 export function ProductConflicts({ check }: { check: ProductCheck }): ReactNode {
   const { currentData: products, isError, refetch } = useListOtherProductsQuery(toProductLabel(check));
-  const conflicts = useProductConflicts(check, products);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  // The extra conflict decides whether to offer more rows.
+  const { conflicts, isSearching } = useProductConflicts(check, products, rowCount + 1);
 
   if (isError) {
     return (
@@ -32,32 +34,36 @@ export function ProductConflicts({ check }: { check: ProductCheck }): ReactNode 
       </Banner>
     );
   }
-  if (!conflicts && products?.length) {
-    return (
-      <Text variant="caption" color="textMuted" isCentered>
-        Comparing with your saved products…
-      </Text>
-    );
-  }
-  if (!conflicts?.length) return null;
-  const visibleConflicts = isExpanded ? conflicts : conflicts.slice(0, COLLAPSED_ROW_COUNT);
 
   return (
     <>
-      <SectionHeading title="Never mix with" caption="From your saved products" />
-      <ListCard>
-        {visibleConflicts.map(({ product, harm }) => (
-          <ListRow
-            key={product.id}
-            title={getProductTitle(product)}
-            caption={harm}
-            leading={<IconTile icon="flask-off-outline" tone="danger" />}
-          />
-        ))}
-        {visibleConflicts.length < conflicts.length && (
-          <Button label={`Show all ${conflicts.length}`} variant="text" onPress={() => setIsExpanded(true)} />
-        )}
-      </ListCard>
+      {conflicts.length > 0 && (
+        <>
+          <SectionHeading title="Never mix with" caption="From your saved products" />
+          <ListCard>
+            {conflicts.slice(0, rowCount).map(({ product, harm }) => (
+              <ListRow
+                key={product.id}
+                title={getProductTitle(product)}
+                caption={harm}
+                leading={<IconTile icon="flask-off-outline" tone="danger" />}
+              />
+            ))}
+            {conflicts.length > rowCount && (
+              <Button
+                label="Show more"
+                variant="text"
+                onPress={() => setRowCount(rowCount + ROW_COUNT_INCREMENT)}
+              />
+            )}
+          </ListCard>
+        </>
+      )}
+      {isSearching && (
+        <Text variant="caption" color="textMuted" isCentered>
+          Comparing with your saved products…
+        </Text>
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import * as productConflicts from '@/domain/safety/findProductConflicts';
 import { insertProductCheck } from '@/testing/history';
 import { fillField, pressButton, renderSignedInApp, selectTab } from '@/testing/renderApp';
 
@@ -81,9 +82,31 @@ describe('the Safety result', () => {
     }
     await openSavedResult(database, { labelText: 'Water, Sodium hypochlorite' });
 
-    await pressButton('Show all 4');
+    await pressButton('Show more');
 
     expect(screen.getAllByText(/^Spray/)).toHaveLength(4);
+  });
+
+  it('shows a conflict while it is still comparing older products', async () => {
+    const { database } = await renderSignedInApp();
+    await insertProductCheck(database, { labelText: 'Water, Glycerin, Xanthan gum', createdAt: 1 });
+    await insertProductCheck(database, {
+      productName: 'Descaler',
+      labelText: 'Water, Sulfamic acid',
+      createdAt: 2,
+    });
+    const { findProductConflicts } = productConflicts;
+    jest
+      .spyOn(productConflicts, 'findProductConflicts')
+      .mockImplementation(async function* (label, products) {
+        yield* findProductConflicts(label, products.slice(0, 1));
+        await new Promise(() => {});
+      });
+
+    await openUnsavedResult();
+
+    expect(await screen.findByText('Descaler')).toBeOnTheScreen();
+    expect(screen.getByText('Comparing with your saved products…')).toBeOnTheScreen();
   });
 
   it('says when the saved products could not be compared', async () => {

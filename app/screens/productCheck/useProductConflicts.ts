@@ -3,26 +3,41 @@ import { findProductConflicts, type ProductConflict } from '@/domain/safety/find
 import { toProductLabel } from '@/domain/safety/productCheck';
 import type { ProductCheck, SavedProduct } from '@/types/safety';
 
+interface ConflictSearch {
+  conflicts: ProductConflict[];
+  isSearching: boolean;
+}
+
 /**
- * Returns undefined until `check` has been compared with `products`. That can take seconds, so it is not
- * an endpoint: RTK Query delays every tag invalidation while a query is pending.
+ * Returns the conflicts found so far, and stops at `maxCount`. Searching all of `products` can take seconds,
+ * so this is not an endpoint: RTK Query delays every tag invalidation while a query is pending.
  */
 export function useProductConflicts(
   check: ProductCheck,
   products: SavedProduct[] | undefined,
-): ProductConflict[] | undefined {
-  const [comparison, setComparison] = useState<{ products: SavedProduct[]; conflicts: ProductConflict[] }>();
+  maxCount: number,
+): ConflictSearch {
+  const [search, setSearch] = useState<ConflictSearch & { products: SavedProduct[] }>();
 
   useEffect(() => {
-    if (!products) return;
     let isCurrent = true;
-    void findProductConflicts(toProductLabel(check), products).then((conflicts) => {
-      if (isCurrent) setComparison({ products, conflicts });
-    });
+
+    async function searchProducts(products: SavedProduct[]): Promise<void> {
+      let conflicts: ProductConflict[] = [];
+      for await (const conflict of findProductConflicts(toProductLabel(check), products)) {
+        conflicts = [...conflicts, conflict];
+        if (!isCurrent || conflicts.length === maxCount) break;
+        setSearch({ products, conflicts, isSearching: true });
+      }
+      if (isCurrent) setSearch({ products, conflicts, isSearching: false });
+    }
+
+    if (products) void searchProducts(products);
     return () => {
       isCurrent = false;
     };
-  }, [check, products]);
+  }, [check, products, maxCount]);
 
-  return comparison?.products === products ? comparison?.conflicts : undefined;
+  if (search && search.products === products) return search;
+  return { conflicts: [], isSearching: Boolean(products?.length) };
 }
