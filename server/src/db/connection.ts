@@ -12,6 +12,11 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/**
+ * Outlasts a model call, which pg's default of 10 s does not, so that a request does not wait for a new
+ * connection. It is below the 4 minutes after which some load balancers silently drop an idle one.
+ */
+const IDLE_TIMEOUT_MS = 180_000;
 const casing = 'snake_case';
 const migrationsDirectory = fileURLToPath(new URL('../../drizzle', import.meta.url));
 
@@ -27,6 +32,7 @@ export async function connectDatabase(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
   });
   // An `error` event with no listener ends the process. The pool emits it for an idle connection only, so
