@@ -41,7 +41,13 @@ export function CardList<Item extends { id: string }>({
         ) : null
       }
       renderSectionFooter={() => <View style={styles.spaced} />}
-      ListHeaderComponent={header && <View style={styles.spaced}>{header}</View>}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {/* Unlike padding, the gap before this view disappears when `header` renders nothing. */}
+          <View />
+        </View>
+      }
       ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
@@ -53,5 +59,6 @@ export function CardList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
-  spaced: { gap: spacing.md, paddingBottom: spacing.md },
+  header: { gap: spacing.md },
+  spaced: { paddingBottom: spacing.md },
 });
