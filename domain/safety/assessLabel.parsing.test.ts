@@ -118,6 +118,7 @@ describe('names that are not contents', () => {
     'Never add bleach.',
     'We never use ammonia. Zero bleach.',
     'Incompatible materials: bleach, ammonia',
+    'Incompatible materials: acids, water, ammonia',
     'For bleach-sensitive fabrics.',
     'Gentler than bleach.',
     'Store away from bleach.',

@@ -69,6 +69,8 @@ const ALTERNATIVES = /^[^]*\bn?or\b[^,;•]*/i;
 const FIRST_ITEM = /^\s*[^,;•\n]*/;
 /** Water as an item shows that an ingredient list has begun, except in "do not mix with water, acids". */
 const WATER_ITEM = /(?<!^ ?|\b(?:with|hot) )\b(?:water|aqua)(?= ?(?:[,;•(/\n]|$))/i;
+/** A data sheet's list of incompatible substances, which can include water. */
+const INCOMPATIBILITY_NEGATION = /^(?:incompatible|materials)/i;
 /** Text that ends inside a list item other than the first. */
 const OPEN_LIST = /[,;•][^,;•.!?\n]*$/;
 /** A percentage above zero. */
@@ -82,16 +84,18 @@ function truncateAt(text: string, pattern: RegExp): string {
 
 /** Returns the number of characters after `negation` that it applies to. */
 function getScopeLength(text: string, negation: TextRange): number {
+  const negationText = text.slice(negation.start, negation.end);
   const followingText = text.slice(negation.end, negation.end + MAX_SCOPE_LENGTH);
   const sentence = truncateAt(truncateAt(followingText, SCOPE_END), STATEMENT_LINE);
   const clause = UNOPENED_PARENTHESIS.exec(sentence)?.[0] ?? sentence;
 
   // In "water, no dyes, bleach" the later items are ingredients, unless "or" ties them to the negation.
-  const isBareNo = text.slice(negation.start, negation.end).toLowerCase() === 'no';
+  const isBareNo = negationText.toLowerCase() === 'no';
   const isInsideList = OPEN_LIST.test(
     text.slice(Math.max(negation.start - MAX_SCOPE_LENGTH, 0), negation.start),
   );
-  if (!isBareNo && !isInsideList && !WATER_ITEM.test(clause)) return clause.length;
+  const precedesList = WATER_ITEM.test(clause) && !INCOMPATIBILITY_NEGATION.test(negationText);
+  if (!isBareNo && !isInsideList && !precedesList) return clause.length;
 
   const textBeforeWater = truncateAt(clause, WATER_ITEM);
   return (ALTERNATIVES.exec(textBeforeWater) ?? FIRST_ITEM.exec(textBeforeWater))?.[0].length ?? 0;
