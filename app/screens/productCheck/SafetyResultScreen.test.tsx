@@ -3,6 +3,10 @@ import * as productConflicts from '@/domain/safety/findProductConflicts';
 import { insertProductCheck } from '@/testing/history';
 import { fillField, pressButton, renderSignedInApp, selectTab } from '@/testing/renderApp';
 
+function buildConflict(productName) {
+  return { product: { id: productName, productName, labelText: '' }, harm: 'Together they give off fumes.' };
+}
+
 async function openSavedResult(database, fields) {
   await insertProductCheck(database, { ...fields, productName: 'Thick bleach' });
   await selectTab('Scan');
@@ -88,25 +92,29 @@ describe('the Safety result', () => {
   });
 
   it('shows a conflict while it is still comparing older products', async () => {
-    const { database } = await renderSignedInApp();
-    await insertProductCheck(database, { labelText: 'Water, Glycerin, Xanthan gum', createdAt: 1 });
-    await insertProductCheck(database, {
-      productName: 'Descaler',
-      labelText: 'Water, Sulfamic acid',
-      createdAt: 2,
+    await renderSignedInApp();
+    jest.spyOn(productConflicts, 'findProductConflicts').mockImplementation(async function* () {
+      yield buildConflict('Descaler');
+      await new Promise(() => {});
     });
-    const { findProductConflicts } = productConflicts;
-    jest
-      .spyOn(productConflicts, 'findProductConflicts')
-      .mockImplementation(async function* (label, products) {
-        yield* findProductConflicts(label, products.slice(0, 1));
-        await new Promise(() => {});
-      });
 
     await openUnsavedResult();
 
     expect(await screen.findByText('Descaler')).toBeOnTheScreen();
     expect(screen.getByText('Comparing with your saved products…')).toBeOnTheScreen();
+  });
+
+  it('stops comparing one conflict past the three visible rows', async () => {
+    await renderSignedInApp();
+    const findConflict = jest.fn(buildConflict);
+    jest.spyOn(productConflicts, 'findProductConflicts').mockImplementation(async function* () {
+      for (let index = 0; index < 20; index += 1) yield findConflict(`Spray ${index}`);
+    });
+
+    await openUnsavedResult();
+    await screen.findByRole('button', { name: 'Show more' });
+
+    expect(findConflict).toHaveBeenCalledTimes(4);
   });
 
   it('says when the saved products could not be compared', async () => {
